@@ -1,0 +1,7 @@
+import type { CustomerProfile } from './auth';
+import type { NextPayment } from './payments';
+
+export interface HomeSummary {
+  customer: CustomerProfile;
+  nextPayment: NextPayment | null;
+}
