@@ -1,0 +1,5 @@
+import type { CaptureCapabilities } from '../capture';
+
+export function createCaptureCapabilities(): CaptureCapabilities {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { FileCapabilities } from '../file';
+
+export function createFileCapabilities(): FileCapabilities {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { PushCapabilities } from '../push';
+
+export function createPushCapabilities(): PushCapabilities {
+  return {};
+}

@@ -1,0 +1,21 @@
+import type { ReactElement } from 'react';
+import { CardEffects } from '../screens/cards/CardEffects';
+import { MessageEffects } from '../screens/messages/MessageEffects';
+import { PaymentEffects } from '../screens/payments/PaymentEffects';
+import { ReceiptEffects } from '../screens/receipts/ReceiptEffects';
+import { UploadEffects } from '../screens/uploads/UploadEffects';
+import { VaultEffects } from '../screens/vault/VaultEffects';
+
+/** The features' background work, such as prefetching for offline use. It renders nothing. */
+export function AccountEffects(): ReactElement {
+  return (
+    <>
+      <PaymentEffects />
+      <ReceiptEffects />
+      <CardEffects />
+      <VaultEffects />
+      <UploadEffects />
+      <MessageEffects />
+    </>
+  );
+}

@@ -1,0 +1,5 @@
+import type { ScreenLoaders } from '../../navigation/types';
+
+export type BirthProofRoutes = { BirthProof: undefined };
+
+export const birthProofScreens = {} as ScreenLoaders<BirthProofRoutes>;

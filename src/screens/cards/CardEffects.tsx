@@ -1,0 +1,3 @@
+export function CardEffects(): null {
+  return null;
+}

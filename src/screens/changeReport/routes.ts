@@ -1,0 +1,5 @@
+import type { ScreenLoaders } from '../../navigation/types';
+
+export type ChangeReportRoutes = { ChangeReport: undefined };
+
+export const changeReportScreens = {} as ScreenLoaders<ChangeReportRoutes>;

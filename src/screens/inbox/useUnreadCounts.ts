@@ -1,0 +1,3 @@
+export function useUnreadCounts(): { letters: number; messages: number } {
+  return { letters: 0, messages: 0 };
+}

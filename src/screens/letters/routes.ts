@@ -1,0 +1,5 @@
+import type { ScreenLoaders } from '../../navigation/types';
+
+export type LettersRoutes = Record<never, never>;
+
+export const lettersScreens = {} as ScreenLoaders<LettersRoutes>;

@@ -1,0 +1,3 @@
+export function MessageEffects(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function NotificationSettingCard(): null {
+  return null;
+}

@@ -1,0 +1,5 @@
+import type { ScreenLoaders } from '../../navigation/types';
+
+export type NewsRoutes = { News: undefined };
+
+export const newsScreens = {} as ScreenLoaders<NewsRoutes>;

@@ -1,0 +1,3 @@
+export function PaymentEffects(): null {
+  return null;
+}

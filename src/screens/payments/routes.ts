@@ -1,0 +1,5 @@
+import type { ScreenLoaders } from '../../navigation/types';
+
+export type PaymentsRoutes = Record<never, never>;
+
+export const paymentsScreens = {} as ScreenLoaders<PaymentsRoutes>;

@@ -1,0 +1,5 @@
+import type { ScreenLoaders } from '../../navigation/types';
+
+export type PlacesRoutes = { Places: { kind: 'serviceCentre' | 'merchant' } };
+
+export const placesScreens = {} as ScreenLoaders<PlacesRoutes>;

@@ -1,0 +1,3 @@
+export function ReceiptEffects(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function LockNowButton(): null {
+  return null;
+}

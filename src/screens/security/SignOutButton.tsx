@@ -1,0 +1,3 @@
+export function SignOutButton(): null {
+  return null;
+}

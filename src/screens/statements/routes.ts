@@ -1,0 +1,5 @@
+import type { ScreenLoaders } from '../../navigation/types';
+
+export type StatementsRoutes = { Statements: undefined };
+
+export const statementsScreens = {} as ScreenLoaders<StatementsRoutes>;

@@ -1,0 +1,3 @@
+export function UploadEffects(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function VaultEffects(): null {
+  return null;
+}
