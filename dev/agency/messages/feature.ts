@@ -1,0 +1,3 @@
+import type { AgencyFeature } from '../feature';
+
+export const messagesFeature: AgencyFeature = { registerRoutes() {} };

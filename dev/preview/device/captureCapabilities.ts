@@ -1,0 +1,5 @@
+import type { CaptureCapabilities } from '../../../src/device/capture';
+
+export function createCaptureCapabilities(): CaptureCapabilities {
+  return {};
+}

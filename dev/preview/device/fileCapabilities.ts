@@ -1,0 +1,5 @@
+import type { FileCapabilities } from '../../../src/device/file';
+
+export function createFileCapabilities(): FileCapabilities {
+  return {};
+}

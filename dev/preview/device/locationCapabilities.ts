@@ -1,0 +1,5 @@
+import type { LocationCapabilities } from '../../../src/device/location';
+
+export function createLocationCapabilities(): LocationCapabilities {
+  return {};
+}

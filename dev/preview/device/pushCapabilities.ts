@@ -1,0 +1,5 @@
+import type { PushCapabilities } from '../../../src/device/push';
+
+export function createPushCapabilities(): PushCapabilities {
+  return {};
+}

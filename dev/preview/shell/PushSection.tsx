@@ -1,0 +1,3 @@
+export function PushSection(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export function SecuritySection(): null {
+  return null;
+}
