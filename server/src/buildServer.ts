@@ -6,6 +6,7 @@ import { serverFeatures } from './features';
 import { sendErrorResponse } from './http/errorHandler';
 import { registerHealthRoute } from './http/health';
 import { createNotFoundError } from './http/HttpError';
+import { registerMetrics } from './http/metrics';
 import { registerOpenApi } from './http/openApi';
 import { registerRequestLog } from './http/requestLog';
 import { compileValidator } from './http/validation';
@@ -45,6 +46,7 @@ export async function buildServer(dependencies: ServerDependencies): Promise<Fas
     done();
   });
   registerRequestLog(app);
+  await registerMetrics(app, context);
   registerAuthentication(app, context);
   await app.register(compress, { encodings: ['gzip'], globalDecompression: false });
   await registerOpenApi(app);

@@ -7,6 +7,9 @@ export interface Settings {
   PORT: number;
   /** Comma-separated addresses or CIDR ranges of the proxies whose X-Forwarded-For is trusted. */
   TRUSTED_PROXIES?: string;
+  METRICS_HOST: string;
+  /** Metrics are off when this is unset. */
+  METRICS_PORT?: number;
   GATEWAY_URL: string;
   GATEWAY_API_KEY: string;
   GATEWAY_TIMEOUT_MS: number;
@@ -52,6 +55,8 @@ const settingsSchema = Joi.object<Settings>({
   HOST: Joi.string().default('127.0.0.1'),
   PORT: Joi.number().port().default(4000),
   TRUSTED_PROXIES: Joi.string().empty(''),
+  METRICS_HOST: Joi.string().default('127.0.0.1'),
+  METRICS_PORT: Joi.number().port().empty(''),
   GATEWAY_URL: gatewayUrlSchema,
   GATEWAY_API_KEY: secretSchema,
   // The maximum stays below the app's 15 s request timeout.
