@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { OverlayHost } from '../components/overlays/OverlayHost';
 import { useSessionState } from '../hooks/useSessionState';
+import { PinConfirmationProvider } from '../screens/security/PinConfirmationProvider';
 import { PinScreen } from '../screens/setup/PinScreen';
 import { AccountNavigator } from './AccountNavigator';
 import { RootStack } from './RootStack';
@@ -26,7 +27,9 @@ export function SessionGate(): ReactElement {
       )}
       {account && (
         <View style={status === 'unlocked' ? styles.visible : styles.hidden}>
-          <AccountNavigator account={account} />
+          <PinConfirmationProvider>
+            <AccountNavigator account={account} />
+          </PinConfirmationProvider>
         </View>
       )}
       {(status === 'creatingPin' || status === 'locked') && (

@@ -4,6 +4,7 @@ import type { Device } from '../../device/device';
 import type { HttpClient } from '../api/HttpClient';
 import type { JsonStore } from '../storage/JsonStore';
 import { ACCOUNT_STORE_ID, openAccount, type Account, type AccountIdentity } from './account';
+import { MAX_PIN_ATTEMPTS } from './pinRules';
 
 export type SignOutReason = 'requested' | 'forgotPin' | 'pinAttemptsExceeded' | 'revoked';
 
@@ -32,7 +33,6 @@ interface Credential {
 }
 
 const CREDENTIAL_NAME = 'au.bluewren.app.credential';
-const MAX_PIN_ATTEMPTS = 5;
 const PIN_HASH_ITERATIONS = 100_000;
 
 export class Session {
@@ -111,6 +111,10 @@ export class Session {
       await this.signOut('pinAttemptsExceeded');
     }
     return false;
+  }
+
+  getRemainingPinAttemptCount(): number {
+    return MAX_PIN_ATTEMPTS - (this.credential?.failedAttemptCount ?? MAX_PIN_ATTEMPTS);
   }
 
   async unlockWithPin(pin: string): Promise<boolean> {
