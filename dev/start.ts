@@ -3,8 +3,8 @@ import { createServer } from 'vite';
 import { SAMPLE_PASSWORD, sampleFamilies } from './agency/sampleFamilies';
 import { startBackend } from './backend';
 import { ensureDatabase, loadDatabaseUrl } from './database';
-import { createProxyTable } from './preview/build/proxy';
-import { createViteConfig } from './preview/build/viteConfig';
+import { createProxyTable } from './preview/vite/proxy';
+import { createViteConfig } from './preview/vite/viteConfig';
 
 const AGENCY_PROCESSING_DELAY_MS = 20_000;
 

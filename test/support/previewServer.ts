@@ -3,8 +3,8 @@ import type { AddressInfo } from 'node:net';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { build, mergeConfig, preview } from 'vite';
-import { createProxyTable } from '../../dev/preview/build/proxy';
-import { createViteConfig } from '../../dev/preview/build/viteConfig';
+import { createProxyTable } from '../../dev/preview/vite/proxy';
+import { createViteConfig } from '../../dev/preview/vite/viteConfig';
 
 /** Builds the preview for production and serves it on a free loopback port. */
 export async function startPreviewServer(serverUrl: string, agencyUrl: string) {
