@@ -1,5 +1,4 @@
-import type { NextPayment } from '@bluewren/contract/payments';
-import { sql } from 'kysely';
+import { findNextPayment, type NextPayment, type Payment } from '@bluewren/contract/payments';
 import { getAgencyDate, type ServerContext } from '../context';
 import type { Customer } from '../customers/customer';
 import type { ReadOptions, RecordCopy } from '../records/RecordStore';
@@ -11,12 +10,13 @@ export async function readNextPayment(
   options: ReadOptions,
 ): Promise<RecordCopy<NextPayment | null>> {
   const copy = await context.records.readRecord(customer, paymentSource, options);
-  const { rows } = await sql<NextPayment>`
-    select date, sum((body->>'amountCents')::bigint)::bigint as "amountCents"
-    from payments
-    where customer_id = ${customer.id} and date >= ${getAgencyDate(context)}
-      and body->>'kind' = 'payment' and body->>'status' = 'scheduled'
-    group by date order by date limit 1
-  `.execute(context.database);
-  return { ...copy, data: rows[0] ?? null };
+  const today = getAgencyDate(context);
+  const rows = await context.database
+    .selectFrom('payments')
+    .select('body')
+    .where('customer_id', '=', customer.id)
+    .where('date', '>=', today)
+    .execute();
+  const payments = rows.map(({ body }): Payment => JSON.parse(body));
+  return { ...copy, data: findNextPayment(payments, today) };
 }

@@ -1,6 +1,5 @@
-import type { Payment } from '@bluewren/contract/payments';
-import type { JSONColumnType } from 'kysely';
-
 export interface PaymentsTables {
-  payments: { customer_id: string; date: string; id: string; body: JSONColumnType<Payment> };
+  /** `body` is the row as JSON text, so that a page is built by concatenation, without parsing. */
+  payments: { customer_id: string; date: string; id: string; body: string };
+  payment_months: { customer_id: string; month: string; digest: string };
 }
