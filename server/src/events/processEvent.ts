@@ -1,6 +1,7 @@
 import type { ServerContext } from '../context';
 import type { Database } from '../database/connection';
 import { messageSource, saveMessages } from '../messages/messageSource';
+import { handlePlacesChanged } from '../places/placeEvents';
 import type { AgencyEvent, CustomerEvent } from './eventSchema';
 import { hasEventId, insertEventId } from './eventIds';
 
@@ -32,6 +33,7 @@ export async function processEvent(context: ServerContext, event: AgencyEvent): 
   if (event.type === 'placesChanged') {
     // The handler is idempotent and waits for the gateway, so it runs outside a transaction.
     if (!(await hasEventId(database, event.id))) {
+      await handlePlacesChanged(context);
       await insertEventId(database, event.id, clock.getTime());
     }
     return;
