@@ -1,5 +1,7 @@
 import type { CaptureCapabilities } from '../../../src/device/capture';
+import { canvasCompressor } from './compressor';
+import { browserPickers } from './pickers';
 
 export function createCaptureCapabilities(): CaptureCapabilities {
-  return {};
+  return { pickers: browserPickers, compressor: canvasCompressor };
 }
