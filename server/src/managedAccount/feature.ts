@@ -1,3 +1,15 @@
 import type { ServerFeature } from '../feature';
+import { registerRecordRoute } from '../records/recordRoutes';
+import { managedAccountSource } from './managedAccountSource';
 
-export const managedAccountFeature: ServerFeature = { registerRoutes() {} };
+export const managedAccountFeature: ServerFeature = {
+  recordSources: [managedAccountSource],
+  registerRoutes(app, context) {
+    registerRecordRoute(app, {
+      url: '/managed-account',
+      summary: 'Get the income management account and its payment card',
+      readRecord: (customer, options) =>
+        context.records.readRecord(customer, managedAccountSource, options),
+    });
+  },
+};

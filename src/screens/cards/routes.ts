@@ -1,5 +1,8 @@
 import type { ScreenLoaders } from '../../navigation/types';
+import { ConcessionCardScreen } from './ConcessionCardScreen';
 
-export type CardsRoutes = Record<never, never>;
+export type CardsRoutes = { ConcessionCard: { cardId: string } };
 
-export const cardsScreens = {} as ScreenLoaders<CardsRoutes>;
+export const cardsScreens: ScreenLoaders<CardsRoutes> = {
+  ConcessionCard: () => ConcessionCardScreen,
+};

@@ -1,5 +1,6 @@
 import type { ScreenLoaders } from '../../navigation/types';
+import { DebtsScreen } from './DebtsScreen';
 
 export type DebtsRoutes = { Debts: undefined };
 
-export const debtsScreens = {} as ScreenLoaders<DebtsRoutes>;
+export const debtsScreens: ScreenLoaders<DebtsRoutes> = { Debts: () => DebtsScreen };

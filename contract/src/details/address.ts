@@ -1,0 +1,29 @@
+import Joi from 'joi';
+import { createTextSchema } from '../text';
+import { createDigitsSchema } from './digits';
+
+export const STATE_CODES = ['ACT', 'NSW', 'NT', 'QLD', 'SA', 'TAS', 'VIC', 'WA'] as const;
+
+export interface Address {
+  line1: string;
+  suburb: string;
+  state: string;
+  postcode: string;
+}
+
+export const addressSchema: Joi.ObjectSchema<Address> = Joi.object({
+  line1: createTextSchema(100).required().messages({ 'string.empty': 'address.line1Required' }),
+  suburb: createTextSchema(60).required().messages({ 'string.empty': 'address.suburbRequired' }),
+  state: Joi.string()
+    .trim()
+    .uppercase()
+    .valid(...STATE_CODES)
+    .required()
+    .messages({ '*': 'address.stateRequired' }),
+  postcode: createDigitsSchema(/^\d{4}$/, 'address.postcodeInvalid'),
+}).required();
+
+/** Formats as `12 Wattle Street, Parramatta NSW 2150`. */
+export function formatAddress({ line1, suburb, state, postcode }: Address): string {
+  return `${line1}, ${suburb} ${state} ${postcode}`;
+}
