@@ -10,6 +10,12 @@ export interface RecordCopy<Data> extends Freshness {
   data: Data;
 }
 
+export interface CopyStatus {
+  fetched_at: Date | null;
+  version: number;
+  fetched_version: number;
+}
+
 export interface ReadOptions {
   /** Fetch from the gateway even when the copy is fresh. */
   refresh?: boolean;
@@ -34,7 +40,7 @@ export class RecordStore {
     source: RecordSource<Copy, Response>,
     { refresh = false }: ReadOptions = {},
   ): Promise<RecordCopy<Copy>> {
-    const { database, clock, settings, logger } = this.dependencies;
+    const { database, logger } = this.dependencies;
     const row = await database
       .selectFrom('record_copies')
       .select(['body', 'fetched_at', 'version', 'fetched_version'])
@@ -46,10 +52,7 @@ export class RecordStore {
     }
 
     const copy = { data: row.body as Copy, asAt: row.fetched_at.toISOString() };
-    const ageSeconds = (clock.getTime().getTime() - row.fetched_at.getTime()) / 1000;
-    const isFresh =
-      row.version === row.fetched_version && ageSeconds < settings.RECORD_MAX_AGE_SECONDS;
-    if (isFresh && !refresh) {
+    if (!refresh && this.isCopyFresh(row)) {
       return { ...copy, isStale: false };
     }
 
@@ -59,6 +62,16 @@ export class RecordStore {
       return staleCopy;
     });
     return Promise.race([refreshedCopy, delay(REFRESH_WAIT_MS, staleCopy, { ref: false })]);
+  }
+
+  /** True when the copy has not been invalidated and is younger than RECORD_MAX_AGE_SECONDS. */
+  isCopyFresh(status: CopyStatus): boolean {
+    const { clock, settings } = this.dependencies;
+    if (!status.fetched_at || status.version !== status.fetched_version) {
+      return false;
+    }
+    const ageMs = clock.getTime().getTime() - status.fetched_at.getTime();
+    return ageMs < settings.RECORD_MAX_AGE_SECONDS * 1000;
   }
 
   /** Makes the next read of each resource fetch again, even if a fetch is in flight now. */
@@ -140,7 +153,7 @@ export class RecordStore {
       if (row.fetched_at && row.fetched_at > fetchedAt) {
         return { data: row.body as Copy, asAt: row.fetched_at.toISOString(), isStale: false };
       }
-      const data = await source.createCopy(response, transaction, customer.id);
+      const data = await source.createCopy(response, transaction, customer.id, fetchedAt);
       await transaction
         .updateTable('record_copies')
         .set({ body: JSON.stringify(data), fetched_at: fetchedAt, fetched_version: version })

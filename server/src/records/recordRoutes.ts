@@ -24,16 +24,21 @@ export function combineFreshness(first: Freshness, ...others: Freshness[]): Fres
   );
 }
 
+export function setFreshnessHeaders(reply: FastifyReply, { asAt, isStale }: Freshness): void {
+  reply.header(AS_AT_HEADER, asAt);
+  if (isStale) {
+    reply.header(STALE_HEADER, 'true');
+  }
+}
+
 /**
  * Sends `{...data, asAt}`, or a 304 when the client holds the same data. The ETag excludes `asAt`,
  * which travels in a header, so a refresh that changes nothing transfers no body.
  */
 export function sendRecord(reply: FastifyReply, copy: RecordCopy<object>): FastifyReply {
   const etag = `W/"${hash('sha256', JSON.stringify(copy.data), 'base64url').slice(0, 22)}"`;
-  reply.headers({ etag, [AS_AT_HEADER]: copy.asAt });
-  if (copy.isStale) {
-    reply.header(STALE_HEADER, 'true');
-  }
+  reply.header('etag', etag);
+  setFreshnessHeaders(reply, copy);
   if (reply.request.headers['if-none-match'] === etag) {
     return reply.status(304).send();
   }

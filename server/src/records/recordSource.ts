@@ -7,7 +7,12 @@ export interface RecordSource<Copy, Response = Copy> {
   resource: string;
   responseSchema: Joi.Schema<Response>;
   /** Derives the copy from the response. It may write other tables in the same `transaction`. */
-  createCopy(response: Response, transaction: Database, customerId: string): Promise<Copy>;
+  createCopy(
+    response: Response,
+    transaction: Database,
+    customerId: string,
+    fetchedAt: Date,
+  ): Promise<Copy>;
 }
 
 export type AnyRecordSource = RecordSource<unknown, unknown>;

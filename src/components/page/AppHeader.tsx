@@ -9,7 +9,7 @@ import { IconButton } from '../IconButton';
 import { Logo } from '../Logo';
 
 interface AppHeaderProps {
-  onBack?(): void;
+  onBack?: (() => void) | null;
   action?: ReactNode;
 }
 

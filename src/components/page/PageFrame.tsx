@@ -10,8 +10,8 @@ import { ConnectionBanner } from './ConnectionBanner';
 
 export interface PageFrameProps {
   headerAction?: ReactNode;
-  /** Replaces the back button's default, which leaves the screen. */
-  onBack?(): void;
+  /** Replaces the back button's default, which leaves the screen. `null` hides the button. */
+  onBack?: (() => void) | null;
   /** Stays at the foot of the page, above the keyboard. */
   footer?: ReactNode;
   /** The record whose age the banner reports. */
@@ -33,16 +33,14 @@ export function PageFrame({
   const navigatorState = navigation.getState();
   const isTab = navigatorState?.type === 'tab';
   const isRoot = isTab || navigatorState?.routes[0]?.key === route.key;
+  const defaultOnBack = isRoot ? null : navigation.goBack;
   const safeAreaStyle = {
     paddingHorizontal: Math.max(insets.left, insets.right),
     paddingBottom: isTab ? 0 : insets.bottom,
   };
   return (
     <KeyboardAvoidingView behavior="padding" style={[styles.fill, { backgroundColor }]}>
-      <AppHeader
-        onBack={onBack ?? (isRoot ? undefined : navigation.goBack)}
-        action={headerAction}
-      />
+      <AppHeader onBack={onBack === undefined ? defaultOnBack : onBack} action={headerAction} />
       <ConnectionBanner record={record} />
       <View style={[styles.fill, safeAreaStyle]}>
         <View style={styles.fill}>{children}</View>
