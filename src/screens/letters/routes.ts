@@ -1,5 +1,6 @@
 import type { ScreenLoaders } from '../../navigation/types';
+import { filesScreens, type FilesRoutes } from '../files/routes';
 
-export type LettersRoutes = Record<never, never>;
+export type LettersRoutes = FilesRoutes;
 
-export const lettersScreens = {} as ScreenLoaders<LettersRoutes>;
+export const lettersScreens: ScreenLoaders<LettersRoutes> = filesScreens;
