@@ -5,6 +5,7 @@ import { changeReportScreens } from '../screens/changeReport/routes';
 import { childCareScreens } from '../screens/childCare/routes';
 import { debtsScreens } from '../screens/debts/routes';
 import { detailsScreens } from '../screens/details/routes';
+import { filesScreens } from '../screens/files/routes';
 import { helpScreens } from '../screens/help/routes';
 import { incomeEstimateScreens } from '../screens/incomeEstimate/routes';
 import { languageScreens } from '../screens/language/routes';
@@ -42,6 +43,7 @@ export const signedInScreens: Partial<ScreenLoaders<RootParamList>> = {
   ...debtsScreens,
   ...cardsScreens,
   ...detailsScreens,
+  ...filesScreens,
   ...lettersScreens,
   ...statementsScreens,
   ...vaultScreens,

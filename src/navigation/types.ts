@@ -9,6 +9,7 @@ import type { ChangeReportRoutes } from '../screens/changeReport/routes';
 import type { ChildCareRoutes } from '../screens/childCare/routes';
 import type { DebtsRoutes } from '../screens/debts/routes';
 import type { DetailsRoutes } from '../screens/details/routes';
+import type { FilesRoutes } from '../screens/files/routes';
 import type { HelpRoutes } from '../screens/help/routes';
 import type { IncomeEstimateRoutes } from '../screens/incomeEstimate/routes';
 import type { LanguageRoutes } from '../screens/language/routes';
@@ -47,6 +48,7 @@ export type RootParamList = {
   DebtsRoutes &
   CardsRoutes &
   DetailsRoutes &
+  FilesRoutes &
   LettersRoutes &
   StatementsRoutes &
   VaultRoutes &

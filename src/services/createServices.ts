@@ -10,7 +10,8 @@ import { createPendingLinkStore, type PendingLinkState } from './pendingLink';
 import { createPreferenceStore, type Preferences } from './preferences';
 import { startPushDelivery } from './push/pushDelivery';
 import { Session } from './session/Session';
-import { JsonStore } from './storage/JsonStore';
+import { openDeviceStore } from './storage/deviceStore';
+import type { JsonStore } from './storage/JsonStore';
 import { wipeFeatureData } from './wipeFeatureData';
 
 export interface Services {
@@ -29,7 +30,7 @@ export interface Services {
 }
 
 export function createServices(device: Device, config: AppConfig): Services {
-  const deviceStore = new JsonStore(device.storage.openStore('device'));
+  const deviceStore = openDeviceStore(device.storage);
   const preferences = createPreferenceStore(deviceStore);
   const pendingLink = createPendingLinkStore();
   const connectivity = new Connectivity(device.network, config.apiUrl);
