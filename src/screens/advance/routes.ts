@@ -1,5 +1,6 @@
 import type { ScreenLoaders } from '../../navigation/types';
+import { AdvanceScreen } from './AdvanceScreen';
 
 export type AdvanceRoutes = { Advance: undefined };
 
-export const advanceScreens = {} as ScreenLoaders<AdvanceRoutes>;
+export const advanceScreens: ScreenLoaders<AdvanceRoutes> = { Advance: () => AdvanceScreen };

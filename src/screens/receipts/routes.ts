@@ -1,5 +1,15 @@
+import type { Receipt } from '@bluewren/contract/submissions';
 import type { ScreenLoaders } from '../../navigation/types';
+import { ReceiptScreen } from './ReceiptScreen';
+import { ReceiptsScreen } from './ReceiptsScreen';
 
-export type ReceiptsRoutes = { Receipts: undefined };
+export type ReceiptsRoutes = {
+  Receipts: undefined;
+  /** `isNew` marks the receipt that ends a form. */
+  Receipt: { receipt: Receipt; isNew?: boolean };
+};
 
-export const receiptsScreens = {} as ScreenLoaders<ReceiptsRoutes>;
+export const receiptsScreens: ScreenLoaders<ReceiptsRoutes> = {
+  Receipts: () => ReceiptsScreen,
+  Receipt: () => ReceiptScreen,
+};

@@ -1,0 +1,6 @@
+export interface ChoiceOption {
+  value: string;
+  label: string;
+  /** Shown by radio and checkbox groups only. */
+  description?: string;
+}

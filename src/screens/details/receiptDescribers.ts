@@ -1,0 +1,5 @@
+import type { ReceiptDescribers } from '../receipts/receiptDescriber';
+
+type DetailsKind = 'cardTransfer' | 'address' | 'accommodation' | 'contact' | 'bank';
+
+export const detailsReceiptDescribers = {} as ReceiptDescribers<DetailsKind>;

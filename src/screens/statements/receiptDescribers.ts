@@ -1,0 +1,3 @@
+import type { ReceiptDescribers } from '../receipts/receiptDescriber';
+
+export const statementReceiptDescribers = {} as ReceiptDescribers<'statement'>;
