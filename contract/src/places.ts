@@ -24,6 +24,8 @@ export interface Place extends Coordinates {
 }
 
 export interface NearbyPlace extends Place {
+  /** Whether the place is in the suburb or postcode that was searched for, or only near it. */
+  match: 'suburb' | 'postcode' | 'distance';
   /** Great-circle distance from the origin of the search. */
   distanceKm: number;
 }

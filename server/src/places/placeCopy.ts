@@ -9,6 +9,9 @@ import { placeListSchema } from './gatewaySchema';
 import { projectCoordinates } from './geometry';
 import { replacePlaceLocalities } from './localityStore';
 import { createNameKey } from './nameKeys';
+import type { PlacesTables } from './tables';
+
+type PlaceCopy = PlacesTables['place_copy'];
 
 function listCategories(places: Place[], kind: PlaceKind): string[] {
   const categories = places.flatMap((place) =>
@@ -59,6 +62,23 @@ export async function refreshPlaceCopy({ database, gateway }: ServerContext): Pr
       .set({ fetched_version: version, digest, categories, skipped_count: skippedCount })
       .execute();
   });
+}
+
+/** Returns a reader of the copy's summary. Before the first fetch, reads share one and await it. */
+export function createPlaceCopyReader(context: ServerContext): () => Promise<PlaceCopy> {
+  const query = context.database.selectFrom('place_copy').selectAll();
+  let pendingRefresh: Promise<void> | undefined;
+  return async () => {
+    const copy = await query.executeTakeFirstOrThrow();
+    if (copy.fetched_version > 0) {
+      return copy;
+    }
+    pendingRefresh ??= refreshPlaceCopy(context).finally(() => {
+      pendingRefresh = undefined;
+    });
+    await pendingRefresh;
+    return query.executeTakeFirstOrThrow();
+  };
 }
 
 /** The schedule covers a `placesChanged` event that never arrived. */

@@ -1,0 +1,42 @@
+import { parsePostcode, parseState } from './addressParts';
+import { createNameKey, splitWords } from './nameKeys';
+
+export interface NameQuery {
+  nameKey: string;
+  state?: string;
+}
+
+export interface ParsedSearchText {
+  /** The possible interpretations of the words, most literal first. */
+  nameQueries: NameQuery[];
+  postcode?: string;
+}
+
+const STATE_NAME_WORD_COUNTS = [1, 2, 3];
+
+function listNameQueries(words: string[]): NameQuery[] {
+  // All words as one name comes first, because "Mount Victoria" is in New South Wales.
+  const queries: NameQuery[] = [{ nameKey: createNameKey(words.join(' ')) }];
+  for (const wordCount of STATE_NAME_WORD_COUNTS) {
+    const state = parseState(words.slice(-wordCount).join(' '));
+    if (state) {
+      queries.push({ nameKey: createNameKey(words.slice(0, -wordCount).join(' ')), state });
+    }
+  }
+  if (words.at(-1) === 'australia') {
+    queries.push(...listNameQueries(words.filter((word) => word !== 'australia')));
+  }
+  return queries.filter((query) => query.nameKey !== '');
+}
+
+/** Splits text such as "Alice Springs, NT 870" into a name, a state and a postcode. */
+export function parseSearchText(text: string): ParsedSearchText {
+  const tokens = splitWords(text);
+  const words = tokens.filter((token) => !parsePostcode(token));
+  const nameQueries = listNameQueries(words);
+  // `createNameKey` expands "pt" to "port", but it also abbreviates "point".
+  if (words.includes('pt')) {
+    nameQueries.push(...listNameQueries(words.map((word) => (word === 'pt' ? 'point' : word))));
+  }
+  return { nameQueries, postcode: tokens.map(parsePostcode).findLast(Boolean) };
+}
