@@ -7,12 +7,13 @@ import { sql } from 'kysely';
 import type { Database } from '../database/connection';
 import { createListSchema } from '../gateway/listSchema';
 import type { RecordSource } from '../records/recordSource';
+import { linkSchema } from './linkSchema';
 
 export const gatewayMessageSchema: Joi.ObjectSchema<Message> = Joi.object({
   id: messageIdSchema.required(),
   title: createTextSchema(200).required(),
   body: createTextSchema(10_000).allow('').required(),
-  link: createTextSchema(200).allow(null).default(null).failover(null),
+  link: linkSchema,
   // The pattern excludes the years that ISO 8601 allows and PostgreSQL does not.
   sentAt: timestampSchema.pattern(/^[1-9]/).required(),
   dueDate: calendarDateSchema.allow(null).default(null),
