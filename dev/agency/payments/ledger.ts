@@ -1,6 +1,21 @@
-import { addDays } from '@bluewren/contract/dates';
+import type { CalendarDate } from '@bluewren/contract/dates';
 import type { Payment } from '@bluewren/contract/payments';
-import { defineFamilyRecord, type Family } from '../family';
+import { defineFamilyRecord, getAgencyDate, type Family } from '../family';
+import {
+  createAdvancePlan,
+  getAccountChanges,
+  getRepaymentPlans,
+  type RepaymentTerms,
+} from './paymentInstructions';
+import { generatePayments } from './samplePayments';
+import {
+  createTaxRefundRecovery,
+  generateManagedTransactions,
+  generatePurchases,
+  listRepayments,
+} from './sampleTransactions';
+
+const LONG_HISTORY_ROW_COUNT = 10_000;
 
 const getPostedPayments = defineFamilyRecord<Payment[]>('postedPayments', () => []);
 
@@ -9,20 +24,34 @@ export function postPayment(family: Family, payment: Payment): void {
   getPostedPayments(family).push(payment);
 }
 
-function generatePayments(family: Family): Payment[] {
-  const fortnightCount = family.template === 'empty' ? 0 : 78;
-  return Array.from({ length: fortnightCount }, (_, index) => ({
-    id: `ftb-${index}`,
-    kind: 'payment',
-    type: 'Family Tax Benefit',
-    description: 'Fortnightly payment',
-    date: addDays(family.createdOn, 5 - 14 * index),
-    amountCents: 61244,
-    status: index === 0 ? 'scheduled' : 'paid',
-  }));
+/** Deducts an instalment from each fortnightly payment after today, until the advance is repaid. */
+export function startAdvanceRepayment(family: Family, terms: RepaymentTerms): void {
+  getRepaymentPlans(family).push(createAdvancePlan(getAgencyDate(), terms));
 }
 
-export function listPayments(family: Family): unknown[] {
+/** Sends the payments after today to the account whose number ends in `accountEnding`. */
+export function redirectPayments(family: Family, accountEnding: string): void {
+  getAccountChanges(family).push({ changedOn: getAgencyDate(), accountEnding });
+}
+
+function generateHistory(family: Family, today: CalendarDate): Payment[] {
+  if (family.template === 'empty') {
+    return [];
+  }
+  const payments = generatePayments(family, today);
+  const rows = [...payments, ...listRepayments(payments)];
+  switch (family.template) {
+    case 'typical':
+      return [...rows, createTaxRefundRecovery(family)];
+    case 'managed':
+      return [...rows, ...generateManagedTransactions(family, today)];
+    case 'long':
+      return [...rows, ...generatePurchases(today, LONG_HISTORY_ROW_COUNT - rows.length)];
+  }
+}
+
+/** The family's rows on `today`. Rows given to a control route are served without validation. */
+export function listPayments(family: Family, today: CalendarDate = getAgencyDate()): unknown[] {
   const fixedPayments = family.records.fixedPayments as unknown[] | undefined;
-  return [...(fixedPayments ?? generatePayments(family)), ...getPostedPayments(family)];
+  return [...(fixedPayments ?? generateHistory(family, today)), ...getPostedPayments(family)];
 }
