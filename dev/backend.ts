@@ -6,6 +6,7 @@ import { AgencyStore } from './agency/AgencyStore';
 import { buildAgency } from './agency/buildAgency';
 import type { Agency } from './agency/feature';
 import { startMailSink, type MailSink, type ReceivedMail } from './mailSink';
+import { seedLocalities } from './seedLocalities';
 
 export interface BackendOptions {
   databaseUrl: string;
@@ -15,6 +16,8 @@ export interface BackendOptions {
   processingDelayMs: number;
   /** Server settings that replace the development defaults. */
   environment?: Record<string, string>;
+  /** Leaves the localities empty, as in production before the import. */
+  skipsLocalitySeed?: boolean;
   clock?: Clock;
   logDestination?: { write(line: string): void };
 }
@@ -66,6 +69,9 @@ export async function startBackend(options: BackendOptions): Promise<Backend> {
   const logger = createLogger(settings.LOG_LEVEL, options.logDestination);
   const server = await startServer({ settings, clock, logger });
   agency.eventUrl = `${server.url}/agency/events`;
+  if (!options.skipsLocalitySeed) {
+    await seedLocalities(server.database);
+  }
 
   return {
     server,

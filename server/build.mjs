@@ -4,7 +4,7 @@ import { build } from 'esbuild';
 const { dependencies } = JSON.parse(await readFile('package.json', 'utf8'));
 
 await build({
-  entryPoints: { main: 'src/main.ts' },
+  entryPoints: { main: 'src/main.ts', importLocalities: 'src/places/importLocalitiesCommand.ts' },
   outdir: 'dist',
   bundle: true,
   format: 'esm',

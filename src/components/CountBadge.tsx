@@ -5,15 +5,28 @@ import { AppText } from './AppText';
 
 const MAX_SHOWN_COUNT = 99;
 
-/** A count on the top corner of its parent. The parent's accessible name must include the count. */
-export function CountBadge({ count }: { count: number }): ReactElement | null {
+interface CountBadgeProps {
+  count: number;
+  /** Sits in the row instead of on the parent's top corner. */
+  isInline?: boolean;
+}
+
+/** The parent's accessible name must include the count. */
+export function CountBadge({ count, isInline = false }: CountBadgeProps): ReactElement | null {
   const backgroundColor = usePalette().danger;
   if (count === 0) {
     return null;
   }
   const text = count > MAX_SHOWN_COUNT ? `${MAX_SHOWN_COUNT}+` : String(count);
   return (
-    <View aria-hidden style={[styles.badge, { width: 10 + 8 * text.length, backgroundColor }]}>
+    <View
+      aria-hidden
+      style={[
+        styles.badge,
+        !isInline && styles.corner,
+        { width: 10 + 8 * text.length, backgroundColor },
+      ]}
+    >
       <AppText variant="barLabel" weight="bold" color="onBrand" align="center">
         {text}
       </AppText>
@@ -22,12 +35,6 @@ export function CountBadge({ count }: { count: number }): ReactElement | null {
 }
 
 const styles = StyleSheet.create({
-  badge: {
-    position: 'absolute',
-    top: -5,
-    start: '65%',
-    height: 18,
-    borderRadius: 9,
-    justifyContent: 'center',
-  },
+  badge: { height: 18, borderRadius: 9, justifyContent: 'center' },
+  corner: { position: 'absolute', top: -5, start: '65%' },
 });

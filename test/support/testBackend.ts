@@ -12,7 +12,7 @@ import {
 import { createBackendClient } from './backendClient';
 
 export type TestBackendOptions = Partial<
-  Pick<BackendOptions, 'environment' | 'processingDelayMs' | 'logDestination'>
+  Pick<BackendOptions, 'environment' | 'processingDelayMs' | 'logDestination' | 'skipsLocalitySeed'>
 >;
 export type TestBackend = Awaited<ReturnType<typeof startTestBackend>>;
 
