@@ -23,9 +23,16 @@ const mobileSchema = Joi.string()
   })
   .messages({ '*': 'contact.mobileInvalid' });
 
+/** Undoes what phone keyboards add: full-width forms, capitals and curly apostrophes. */
+function normalizeEmail(typedText: string): string {
+  return normalizeDigits(typedText)
+    .toLowerCase()
+    .replace(/\u2019/g, "'");
+}
+
 const emailSchema = Joi.string()
   .trim()
-  .custom((typedText: string) => normalizeDigits(typedText).toLowerCase())
+  .custom(normalizeEmail)
   .email({ tlds: false, allowUnicode: false })
   .messages({ '*': 'contact.emailInvalid' });
 
