@@ -7,7 +7,6 @@ import type { MessagesTables } from '../messages/tables';
 import type { PaymentsTables } from '../payments/tables';
 import type { PlacesTables } from '../places/tables';
 import type { SubmissionsTables } from '../submissions/tables';
-import type { UploadsTables } from '../uploads/tables';
 
 export type Tables = CustomerTables &
   RecordTables &
@@ -16,6 +15,5 @@ export type Tables = CustomerTables &
   SubmissionsTables &
   DetailsTables &
   FilesTables &
-  UploadsTables &
   MessagesTables &
   PlacesTables;

@@ -4,7 +4,6 @@ import payments from './003-payments';
 import submissions from './004-submissions';
 import details from './005-details';
 import files from './006-files';
-import uploads from './007-uploads';
 import messages from './008-messages';
 import places from './009-places';
 
@@ -16,7 +15,6 @@ export const migrationScripts: Record<string, string> = {
   '004-submissions': submissions,
   '005-details': details,
   '006-files': files,
-  '007-uploads': uploads,
   '008-messages': messages,
   '009-places': places,
 };
