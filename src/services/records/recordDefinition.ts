@@ -17,9 +17,13 @@ export interface RecordDefinition<Data> {
   fetchLatest(account: Account, options: { refresh: boolean }): Promise<SavedRecord<Data>>;
 }
 
+export function getRecordStorageKey(path: string): string {
+  return `record:${path}`;
+}
+
 /** Defines the record at `GET path`, which is revalidated with its ETag. */
 export function defineRecord<Data>(path: string): RecordDefinition<Data> {
-  const storageKey = `record:${path}`;
+  const storageKey = getRecordStorageKey(path);
   const readSaved = (account: Account): SavedRecord<Data> | undefined =>
     account.store.readValue(storageKey);
 
