@@ -1,7 +1,6 @@
 import type { PaymentMonthIndex } from '@bluewren/contract/payments';
-import { AS_AT_HEADER, STALE_HEADER } from '@bluewren/contract/records';
 import type { ServerFeature } from '../feature';
-import { registerRecordRoute } from '../records/recordRoutes';
+import { registerRecordRoute, setFreshnessHeaders } from '../records/recordRoutes';
 import { computeDigest, listMonthDigests } from './monthDigests';
 import { pageQuerySchema, type PageQuery } from './pageQuery';
 import { readPaymentPage } from './paymentPage';
@@ -20,10 +19,7 @@ export const paymentsFeature: ServerFeature = {
       },
       async (request, reply) => {
         const page = await readPaymentPage(context, request.customer, request.query);
-        reply.header(AS_AT_HEADER, page.asAt);
-        if (page.isStale) {
-          reply.header(STALE_HEADER, 'true');
-        }
+        setFreshnessHeaders(reply, page);
         return reply.type('application/json; charset=utf-8').send(page.data);
       },
     );

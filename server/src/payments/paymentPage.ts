@@ -1,13 +1,13 @@
 import type { PaymentHistoryState, PaymentPage } from '@bluewren/contract/payments';
-import type { Freshness } from '@bluewren/contract/records';
 import type { Pool } from 'pg';
 import type { ServerContext } from '../context';
 import type { Customer } from '../customers/customer';
-import type { RecordCopy } from '../records/RecordStore';
+import type { CopyStatus, RecordCopy } from '../records/RecordStore';
 import { encodeCursor, type PageQuery } from './pageQuery';
 import { paymentSource } from './paymentSource';
 
-interface PageRow {
+interface PageRow extends CopyStatus {
+  fetched_at: Date;
   state: PaymentHistoryState;
   /** Up to `limit + 1` JSON rows, separated by ROW_SEPARATOR. */
   bodies: string | null;
@@ -19,7 +19,7 @@ const ROW_SEPARATOR = ',\n';
 
 // One statement reads the rows and the state of their copy from the same snapshot.
 const PAGE_STATEMENT = `
-  select copy.body as state, page.bodies, page.row_count
+  select copy.body as state, fetched_at, version, fetched_version, bodies, row_count
   from record_copies as copy, (
     select string_agg(body, '${ROW_SEPARATOR}') as bodies, count(*) as row_count
     from (
@@ -29,7 +29,7 @@ const PAGE_STATEMENT = `
       limit $6
     ) as newest_rows
   ) as page
-  where copy.customer_id = $1 and copy.resource = '${paymentSource.resource}'`;
+  where customer_id = $1 and resource = '${paymentSource.resource}' and fetched_at is not null`;
 
 async function selectPage(
   pool: Pool,
@@ -51,7 +51,8 @@ function splitLastRow(bodies: string): [otherRows: string, lastRow: string] {
     : [bodies.slice(0, index), bodies.slice(index + ROW_SEPARATOR.length)];
 }
 
-function serializePage(row: PageRow, limit: number, freshness: Freshness): RecordCopy<string> {
+function serializePage(row: PageRow, limit: number, isStale: boolean): RecordCopy<string> {
+  const asAt = row.fetched_at.toISOString();
   let items = row.bodies ?? '';
   let nextCursor: string | null = null;
   if (row.row_count > limit) {
@@ -59,17 +60,22 @@ function serializePage(row: PageRow, limit: number, freshness: Freshness): Recor
     const [, lastItem] = splitLastRow(items);
     nextCursor = encodeCursor(JSON.parse(lastItem));
   }
-  const fields: Omit<PaymentPage, 'items'> = { nextCursor, ...row.state, asAt: freshness.asAt };
-  return { ...freshness, data: `{"items":[${items}],${JSON.stringify(fields).slice(1)}` };
+  const fields: Omit<PaymentPage, 'items'> = { nextCursor, ...row.state, asAt };
+  return { asAt, isStale, data: `{"items":[${items}],${JSON.stringify(fields).slice(1)}` };
 }
 
-/** Returns one `PaymentPage` as JSON text. */
+/** Returns one `PaymentPage` as JSON text. A fresh copy costs one round trip to the database. */
 export async function readPaymentPage(
   { pool, records }: ServerContext,
   customer: Customer,
   query: PageQuery,
 ): Promise<RecordCopy<string>> {
-  const copy = await records.readRecord(customer, paymentSource, query);
-  const row = (await selectPage(pool, customer.id, query)) as PageRow;
-  return serializePage(row, query.limit, copy);
+  const row = query.refresh ? undefined : await selectPage(pool, customer.id, query);
+  if (row && records.isCopyFresh(row)) {
+    return serializePage(row, query.limit, false);
+  }
+  const { isStale } = await records.readRecord(customer, paymentSource, query);
+  // `readRecord` throws unless a copy exists.
+  const refreshedRow = (await selectPage(pool, customer.id, query)) as PageRow;
+  return serializePage(refreshedRow, query.limit, isStale);
 }
