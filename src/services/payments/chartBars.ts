@@ -1,0 +1,59 @@
+import type { CalendarDate, DateRange } from '@bluewren/contract/dates';
+import { getCalendarMonth, getMonthRange, type Payment } from '@bluewren/contract/payments';
+import { splitIntoPeriods, type ChartPeriod } from './chartPeriods';
+import { getFilterRange, selectPayments, type HistoryQuery } from './historyFilter';
+import { getNetCents, sumCashFlow, type CashFlow } from './historyRows';
+import type { PaymentHistory } from './PaymentHistory';
+
+export interface ChartBar extends CashFlow {
+  period: ChartPeriod;
+  /** In the Past section, the amount still to come in the period. It is in no total. */
+  upcomingCents: number;
+  /** The period's first row in list order. */
+  firstPayment?: Payment;
+}
+
+function getRangeOfMonth(date: CalendarDate): DateRange {
+  return getMonthRange(getCalendarMonth(date));
+}
+
+/** The filter's range without its empty future months; for all dates, the months of `payments`. */
+function getChartRange(payments: Payment[], { filter, today }: HistoryQuery): DateRange {
+  const [oldestDate = today, newestDate = today] = [
+    payments[0]?.date,
+    payments.at(-1)?.date,
+  ].sort();
+  const range = getFilterRange(filter, today);
+  if (!range) {
+    return { from: getRangeOfMonth(oldestDate).from, to: getRangeOfMonth(newestDate).to };
+  }
+  const lastDate = getRangeOfMonth(newestDate > today ? newestDate : today).to;
+  return { from: range.from, to: range.to < lastDate ? range.to : lastDate };
+}
+
+function filterByRange(payments: Payment[], { from, to }: DateRange): Payment[] {
+  return payments.filter(({ date }) => date >= from && date <= to);
+}
+
+/** The bars, oldest first, of the `payments` that `query` selected from `history`. */
+export function createChartBars(
+  history: PaymentHistory,
+  query: HistoryQuery,
+  payments: Payment[],
+  maxBarCount: number,
+): ChartBar[] {
+  if (payments.length === 0) {
+    return [];
+  }
+  const upcomingPayments =
+    query.section === 'past' ? selectPayments(history, { ...query, section: 'upcoming' }) : [];
+  return splitIntoPeriods(getChartRange(payments, query), maxBarCount).map((period) => {
+    const periodPayments = filterByRange(payments, period);
+    return {
+      ...sumCashFlow(periodPayments, query.today),
+      period,
+      upcomingCents: getNetCents(sumCashFlow(filterByRange(upcomingPayments, period), query.today)),
+      firstPayment: periodPayments[0],
+    };
+  });
+}
