@@ -15,10 +15,14 @@ function readDatabaseUrl(): string {
     process.loadEnvFile('.env');
   }
   const databaseUrl = process.env.DATABASE_URL ?? '';
-  if (!/^postgres(ql)?:\/\//.test(databaseUrl)) {
+  if (!/^postgres(ql)?:\/\//.test(databaseUrl) || !URL.canParse(databaseUrl)) {
     throw new Error(
       'Set DATABASE_URL to postgres://ROLE:PASSWORD@HOST:PORT/DATABASE, in the environment or in .env.',
     );
+  }
+  if (!new URL(databaseUrl).username) {
+    // As in psql, the role defaults to the operating system's user.
+    process.env.PGUSER ??= userInfo().username;
   }
   return databaseUrl;
 }
@@ -53,7 +57,7 @@ try {
   // npm runs a script in the package's directory and passes the caller's as INIT_CWD.
   const localities = await readLocalities(path.resolve(process.env.INIT_CWD ?? '', fileArgument));
   await saveLocalities(databaseUrl, localities);
-  process.stdout.write(`Imported ${localities.length} localities.\n`);
+  process.stdout.write(`Localities imported: ${localities.length}\n`);
 } catch (error) {
   process.stderr.write(`${(error as Error).message}\nNothing was imported.\n`);
   process.exitCode = 1;

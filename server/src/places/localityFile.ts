@@ -37,6 +37,13 @@ function findDelimiter(csvText: string): string {
   );
 }
 
+/** An unquoted delimiter inside a value shifts the cells after it into the wrong columns. */
+function assertCellCount(cells: string[], columnCount: number): void {
+  if (cells.slice(columnCount).join('').trim() !== '') {
+    throw new Error(`it has ${cells.length} cells, but the header row has ${columnCount}`);
+  }
+}
+
 function formatRowErrors(rowErrors: string[]): string {
   const lines = rowErrors.slice(0, MAX_REPORTED_ROW_COUNT);
   if (rowErrors.length > lines.length) {
@@ -61,6 +68,7 @@ export function parseLocalityFile(csvText: string): Locality[] {
       continue;
     }
     try {
+      assertCellCount(cells, headerCells.length);
       localities.push(parseLocalityRow(cells, columnIndexes));
     } catch (error) {
       rowErrors.push(`Row ${rowIndex + 1}: ${(error as Error).message}.`);

@@ -12,6 +12,7 @@ await replaceImportedLocalities(backend.server.database, [
   createLocality('Sydney NSW 2000', -33.87, 151.21),
   createLocality('Haymarket NSW 2000', -33.88, 151.2),
   createLocality('Parramatta NSW 2150', -33.82, 151),
+  createLocality('Paramatta SA 5558', -34.04, 137.62),
   createLocality('Woolloomooloo NSW 2011', -33.87, 151.22),
   createLocality('Mount Druitt NSW 2770', -33.77, 150.82),
   createLocality('Mount Victoria NSW 2786', -33.59, 150.26),
@@ -73,8 +74,9 @@ test.each([
   ['O Connor', 'Braddon'],
   ['Saint Kilda', 'Richmond'],
   ['Pt Cook', 'Richmond'],
-  ['Paramatta', 'Parramatta'],
-  ['Parramtata', 'Parramatta'],
+  ['Parramatta', 'Parramatta'],
+  ['Paramatta NSW', 'Parramatta'],
+  ['Haymakret', 'Darlinghurst'],
   ['Sidney', 'Darlinghurst'],
   ['Wooloomoloo', 'Darlinghurst'],
   ['12 Smith St, Parramatta NSW 2150', 'Parramatta'],
@@ -84,6 +86,13 @@ test.each([
   expect({ suburb: items[0]?.suburb, localities }).toEqual({
     suburb: expectedSuburb,
     localities: [],
+  });
+});
+
+test('ranks Parramatta first for "Paramatta", and also offers the locality of that name', async () => {
+  expect(await searchText('Paramatta')).toMatchObject({
+    locality: { name: 'Parramatta' },
+    localities: [{ name: 'Parramatta' }, { name: 'Paramatta' }],
   });
 });
 

@@ -30,19 +30,26 @@ function selectRows(
   return (state ? query.where('state', '=', state) : query).execute();
 }
 
-const findExactRows: RowFinder = (database, { nameKey, state }) =>
-  selectRows(database, sql`name_key = ${nameKey}`, { state });
+/**
+ * Finds the name as typed. Unless that name has places, names that differ only in doubled letters
+ * match too: "Paramatta" is a small locality in South Australia, but usually means Parramatta.
+ */
+const findNamedRows: RowFinder = async (database, { nameKey, state }) => {
+  const collapsedKey = collapseRepeatedLetters(nameKey);
+  const rows = await selectRows(database, sql`spelling_keys && ${[collapsedKey]}`, { state });
+  const exactRows = rows.filter((row) => row.name_key === nameKey);
+  return exactRows.some((row) => row.place_count > 0)
+    ? exactRows
+    : rows.filter((row) => collapseRepeatedLetters(row.name_key ?? '') === collapsedKey);
+};
 
-/** Finds misspelt and unfinished names. A mistake in doubled letters alone outranks the others. */
+/** Finds misspelt and unfinished names. */
 const findSimilarRows: RowFinder = async (database, { nameKey, state }) => {
+  if (nameKey.length < MIN_PREFIX_LENGTH) {
+    return [];
+  }
   const hasSimilarSpelling = sql<SqlBool>`spelling_keys && ${createSpellingKeys(nameKey)}`;
   const similarRows = await selectRows(database, hasSimilarSpelling, { state });
-  const closestRows = similarRows.filter(
-    (row) => collapseRepeatedLetters(row.name_key ?? '') === collapseRepeatedLetters(nameKey),
-  );
-  if (closestRows.length > 0 || nameKey.length < MIN_PREFIX_LENGTH) {
-    return closestRows;
-  }
   // A name key has only letters and digits, so it holds no LIKE wildcard.
   const hasPrefix = sql<SqlBool>`name_key like ${`${nameKey}%`}`;
   const prefixRows = await selectRows(database, hasPrefix, { state, limit: MAX_PREFIX_ROW_COUNT });
@@ -69,9 +76,9 @@ export async function findLocalities(
   searchText: string,
 ): Promise<LocalityMatch[]> {
   const { nameQueries, postcode } = parseSearchText(searchText);
-  const exactMatches = await findFirstMatches(database, nameQueries, findExactRows);
+  const namedMatches = await findFirstMatches(database, nameQueries, findNamedRows);
   if (postcode) {
-    const match = exactMatches.find(({ postcodes }) => postcodes.includes(postcode));
+    const match = namedMatches.find(({ postcodes }) => postcodes.includes(postcode));
     if (match) {
       return [match];
     }
@@ -80,8 +87,8 @@ export async function findLocalities(
       return [createPostcodeMatch(postcode, rows)];
     }
   }
-  if (exactMatches.length > 0) {
-    return exactMatches;
+  if (namedMatches.length > 0) {
+    return namedMatches;
   }
   const similarMatches = await findFirstMatches(database, nameQueries, findSimilarRows);
   return similarMatches.slice(0, MAX_SUGGESTION_COUNT);

@@ -14,6 +14,7 @@ import { replaceImportedLocalities } from './localityStore';
 const logLines: string[] = [];
 const backend = await startSuiteBackend({
   environment: { LOG_LEVEL: 'info' },
+  skipsLocalitySeed: true,
   logDestination: { write: (line) => logLines.push(line) },
 });
 const { api, token } = await backend.registerFamily('empty');
