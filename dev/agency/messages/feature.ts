@@ -1,17 +1,14 @@
 import { randomUUID } from 'node:crypto';
 import type { Message } from '@bluewren/contract/messages';
 import { notifyRecordsChanged, sendAgencyEvent } from '../events';
-import { defineFamilyRecord } from '../family';
 import type { AgencyFeature } from '../feature';
-import { createSampleMessages } from './sampleMessages';
+import { getMessages } from './familyMessages';
 
 interface MessageRequest extends Partial<Message> {
   title: string;
   /** Stores the message without telling the server, as when an event is lost. */
   skipEvent?: boolean;
 }
-
-const getMessages = defineFamilyRecord('messages', createSampleMessages);
 
 export const messagesFeature: AgencyFeature = {
   registerRoutes(app, agency) {

@@ -1,5 +1,6 @@
 import type { ScreenLoaders } from '../../navigation/types';
+import { MessageScreen } from './MessageScreen';
 
-export type MessagesRoutes = Record<never, never>;
+export type MessagesRoutes = { Message: { messageId: string } };
 
-export const messagesScreens = {} as ScreenLoaders<MessagesRoutes>;
+export const messagesScreens: ScreenLoaders<MessagesRoutes> = { Message: () => MessageScreen };

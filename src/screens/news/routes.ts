@@ -1,5 +1,11 @@
+import type { NewsItem } from '@bluewren/contract/news';
 import type { ScreenLoaders } from '../../navigation/types';
+import { ArticleScreen } from './ArticleScreen';
+import { NewsScreen } from './NewsScreen';
 
-export type NewsRoutes = { News: undefined };
+export type NewsRoutes = { News: undefined; NewsArticle: { article: NewsItem } };
 
-export const newsScreens = {} as ScreenLoaders<NewsRoutes>;
+export const newsScreens: ScreenLoaders<NewsRoutes> = {
+  News: () => NewsScreen,
+  NewsArticle: () => ArticleScreen,
+};

@@ -1,4 +1,51 @@
+import type { PushMessage } from '@bluewren/contract/push';
 import type { Unsubscribe } from '../../device/core';
 import type { Services } from '../createServices';
+import { invalidateMessageRecords } from '../messages/messagesRecord';
+import { openMessageNotification, showMessageNotification } from './messageNotifications';
+import { startBackgroundPolling, startForegroundPolling } from './pollSchedule';
+import { ServerPushChannel } from './ServerPushChannel';
+import { waitForAccount } from './waitForAccount';
 
-export const startPushDelivery: (services: Services) => Unsubscribe = () => () => undefined;
+/** Connects the device's push channel to notifications, the inbox and the pending link. */
+export function startPushDelivery(services: Services): Unsubscribe {
+  const { device, session } = services;
+  const serverChannel = new ServerPushChannel(services);
+  const channel = device.createPushChannel(serverChannel);
+  let latestPoll = Promise.resolve();
+
+  async function pollServer(): Promise<void> {
+    if (await waitForAccount(session)) {
+      await serverChannel.pollMessages(await channel.register());
+    }
+  }
+
+  /** Polls run one at a time. A failed poll leaves the cursor, so the next one repeats its work. */
+  function enqueuePoll(): Promise<void> {
+    latestPoll = latestPoll.then(pollServer).catch(() => undefined);
+    return latestPoll;
+  }
+
+  async function handleMessage(message: PushMessage): Promise<void> {
+    const account = await waitForAccount(session);
+    if (account) {
+      invalidateMessageRecords(account);
+      await showMessageNotification(services, account, message);
+    }
+  }
+
+  async function handleOpen(message: PushMessage): Promise<void> {
+    const account = await waitForAccount(session);
+    if (account) {
+      openMessageNotification(services, account, message);
+    }
+  }
+
+  const subscriptions = [
+    channel.onMessage(handleMessage),
+    channel.onOpen(handleOpen),
+    startForegroundPolling(services, enqueuePoll),
+    startBackgroundPolling(services, enqueuePoll),
+  ];
+  return () => subscriptions.forEach((unsubscribe) => unsubscribe());
+}

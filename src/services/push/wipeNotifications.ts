@@ -1,1 +1,6 @@
-export async function wipeNotifications(): Promise<void> {}
+import type { Services } from '../createServices';
+
+/** Clears the notification tray. The push token and cursor are deleted with the account's store. */
+export function wipeNotifications({ device }: Services): Promise<void> {
+  return device.notifications.cancelAllNotifications();
+}

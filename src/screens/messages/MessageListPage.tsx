@@ -1,0 +1,46 @@
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Chip } from '../../components/Chip';
+import { useToast } from '../../components/overlays/ToastProvider';
+import { ListPage } from '../../components/page/ListPage';
+import { EmptyState } from '../../components/states/EmptyState';
+import { listUnreadIds } from '../../services/messages/readState';
+import { MessageCard } from './MessageCard';
+import { useMarkRead, useMessages } from './useMessages';
+
+export function MessageListPage({ title, tabs }: { title: string; tabs: ReactNode }): ReactElement {
+  const { t } = useTranslation();
+  const showToast = useToast();
+  const markRead = useMarkRead();
+  const { record, messages } = useMessages();
+  const unreadIds = listUnreadIds(messages);
+
+  function markAllRead(): void {
+    markRead(unreadIds);
+    showToast(t('messages.allMarkedRead'));
+  }
+
+  return (
+    <ListPage
+      title={title}
+      titleAccessory={
+        unreadIds.length > 0 && (
+          <Chip icon="check" label={t('messages.markAllRead')} onPress={markAllRead} />
+        )
+      }
+      toolbar={tabs}
+      record={record}
+      items={messages}
+      skippedCount={record.data?.skippedCount}
+      getItemKey={(message) => message.id}
+      renderItem={(message) => <MessageCard message={message} />}
+      emptyState={
+        <EmptyState
+          icon="message-circle"
+          title={t('messages.empty.title')}
+          message={t('messages.empty.message')}
+        />
+      }
+    />
+  );
+}
