@@ -6,6 +6,7 @@ import { isControlRequest, registerFaults } from './faults';
 import type { Agency } from './feature';
 import { agencyFeatures } from './features';
 import { startJobTimer } from './jobs';
+import { registerReminderCompletion } from './messages/reminderCompletion';
 import { createFamily, SAMPLE_PASSWORD, sampleFamilies } from './sampleFamilies';
 
 function seedSampleFamilies({ store }: Agency): void {
@@ -47,6 +48,7 @@ export function buildAgency(agency: Agency, apiKey: string): FastifyInstance {
     }
   });
   registerFaults(app);
+  registerReminderCompletion(app, agency);
 
   const jobs = agencyFeatures.flatMap((feature) => feature.jobs ?? []);
   registerControlRoutes(app, agency, jobs);

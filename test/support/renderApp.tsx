@@ -1,3 +1,4 @@
+import { notifyManager } from '@tanstack/react-query';
 import { act, cleanup, render } from '@testing-library/react-native';
 import type { FamilyTemplate } from '../../dev/agency/family';
 import { App } from '../../src/App';
@@ -7,6 +8,9 @@ import type { TestDevice } from './device/createTestDevice';
 import { startServices, startSignedInServices, stopAllServices } from './testServices';
 
 export const backend = connectToSharedBackend();
+
+// Responses from the real backend arrive outside the tests' own act() scopes.
+notifyManager.setNotifyFunction((notify) => void act(notify));
 
 afterEach(() => {
   cleanup();

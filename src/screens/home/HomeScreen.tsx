@@ -8,6 +8,7 @@ import { RecordPlaceholder } from '../../components/states/RecordPlaceholder';
 import { Touchable } from '../../components/Touchable';
 import { useRecord } from '../../hooks/useRecord';
 import { homeRecord } from '../../services/records/homeRecord';
+import { NotificationOfferCard } from '../messages/NotificationOfferCard';
 import { ReminderCard } from '../messages/ReminderCard';
 import { NextPaymentCard } from '../payments/NextPaymentCard';
 import { FeatureGrid } from './FeatureGrid';
@@ -41,6 +42,7 @@ export function HomeScreen(): ReactElement {
           <Greeting name={home.customer.preferredName} />
           <NextPaymentCard nextPayment={home.nextPayment} />
           <ReminderCard home={home} />
+          <NotificationOfferCard />
         </>
       ) : (
         <RecordPlaceholder record={record} cardCount={1} />
