@@ -1,5 +1,6 @@
 import Joi from 'joi';
 import { crnSchema } from './crn';
+import type { Timestamp } from './dates';
 import { createTextSchema } from './text';
 
 export interface RegistrationRequest {
@@ -21,6 +22,8 @@ export interface CustomerProfile {
 }
 
 export interface RegistrationResponse extends TokenPair {
+  /** Can do nothing but sign this device out. It never rotates. */
+  revocationToken: string;
   customer: CustomerProfile & { id: string };
   /** IANA zone in which the agency's calendar day is counted. */
   agencyTimeZone: string;
@@ -30,15 +33,35 @@ export interface RefreshRequest {
   refreshToken: string;
 }
 
+export type SignOutRequest = RefreshRequest | { revocationToken: string };
+
+export interface SignedInDevice {
+  id: string;
+  name: string;
+  registeredAt: Timestamp;
+  lastUsedAt: Timestamp;
+  /** True for the device that made the request. */
+  isCurrent: boolean;
+}
+
+const tokenSchema = Joi.string().max(256);
+
 export const registrationSchema: Joi.ObjectSchema<RegistrationRequest> = Joi.object({
   crn: crnSchema.required(),
   password: Joi.string()
     .max(256)
     .required()
     .messages({ 'string.empty': 'password.required', 'any.required': 'password.required' }),
-  deviceName: createTextSchema(100).empty(''),
+  deviceName: createTextSchema(100).replace(/\s+/g, ' ').empty(''),
 }).required();
 
 export const refreshSchema: Joi.ObjectSchema<RefreshRequest> = Joi.object({
-  refreshToken: Joi.string().max(256).required(),
+  refreshToken: tokenSchema.required(),
 }).required();
+
+export const signOutSchema: Joi.ObjectSchema<SignOutRequest> = Joi.object({
+  refreshToken: tokenSchema,
+  revocationToken: tokenSchema,
+})
+  .xor('refreshToken', 'revocationToken')
+  .required();

@@ -18,6 +18,12 @@ export function computeCheckLetter(digits: string): string {
   return CHECK_LETTERS.charAt(weightedSum % 11);
 }
 
+/** True when `typedText` is a complete CRN whose last letter is not its check letter. */
+export function hasCheckLetterMismatch(typedText: string): boolean {
+  const crn = normalizeCrn(typedText);
+  return CRN_PATTERN.test(crn) && !crn.endsWith(computeCheckLetter(crn.slice(0, 9)));
+}
+
 export const crnSchema: Joi.StringSchema = Joi.string()
   .custom((typedText: string, helpers) => {
     const crn = normalizeCrn(typedText);

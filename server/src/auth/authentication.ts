@@ -15,12 +15,29 @@ declare module 'fastify' {
   }
 }
 
+interface SessionRow {
+  device_id: string;
+  customer_id: string;
+  crn: string;
+  is_last_use_stale: boolean;
+}
+
+// `last_used_at` is written at most once a minute, so most requests only read.
+const FIND_SESSION_SQL = `
+  select devices.id as device_id, customer_id, crn,
+         last_used_at < $2::timestamptz - interval '1 minute' as is_last_use_stale
+  from devices join customers on customers.id = devices.customer_id
+  where token_hash = $1 and token_expires_at > $2 and expires_at > $2`;
+
 export function createUnauthorizedError(): HttpError {
   return new HttpError(401, 'You are not signed in.');
 }
 
 /** Requires a valid session token on every route that is not marked `isPublic`. */
-export function registerAuthentication(app: FastifyInstance, context: ServerContext): void {
+export function registerAuthentication(
+  app: FastifyInstance,
+  { pool, database, clock }: ServerContext,
+): void {
   app.decorateRequest('customer');
   app.decorateRequest('deviceId', '');
   app.addHook('onRequest', async (request) => {
@@ -31,18 +48,24 @@ export function registerAuthentication(app: FastifyInstance, context: ServerCont
     if (!token) {
       throw createUnauthorizedError();
     }
-    const { rows } = await context.pool.query<{ device_id: string; id: string; crn: string }>({
+    const now = clock.getTime();
+    const { rows } = await pool.query<SessionRow>({
       name: 'find_session',
-      text: `select devices.id as device_id, customers.id, customers.crn
-             from devices join customers on customers.id = devices.customer_id
-             where token_hash = $1 and token_expires_at > $2 and expires_at > $2`,
-      values: [hashToken(token), context.clock.getTime()],
+      text: FIND_SESSION_SQL,
+      values: [hashToken(token), now],
     });
     const [session] = rows;
     if (!session) {
       throw createUnauthorizedError();
     }
-    request.customer = { id: session.id, crn: session.crn };
+    if (session.is_last_use_stale) {
+      await database
+        .updateTable('devices')
+        .set({ last_used_at: now })
+        .where('id', '=', session.device_id)
+        .execute();
+    }
+    request.customer = { id: session.customer_id, crn: session.crn };
     request.deviceId = session.device_id;
   });
 }
