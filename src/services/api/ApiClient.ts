@@ -1,5 +1,5 @@
 import type { TokenPair } from '@bluewren/contract/auth';
-import { hasErrorKind } from './ApiError';
+import { ApiError, hasErrorKind } from './ApiError';
 import type { HttpClient, HttpRequest, HttpResponse } from './HttpClient';
 
 export interface TokenHolder {
@@ -31,7 +31,7 @@ export class ApiClient {
 
   /** Runs `operation`, and once more with a refreshed token if it throws `unauthorized`. */
   async runWithToken<Result>(operation: (token: string) => Promise<Result>): Promise<Result> {
-    const { token } = this.tokenHolder.getTokens();
+    const token = this.getSessionToken();
     try {
       return await operation(token);
     } catch (error) {
@@ -39,24 +39,36 @@ export class ApiClient {
         throw error;
       }
     }
-    if (token === this.tokenHolder.getTokens().token) {
+    if (token === this.getSessionToken()) {
       this.pendingRefresh ??= this.refreshTokens().finally(() => {
         this.pendingRefresh = null;
       });
       await this.pendingRefresh;
     }
-    return operation(this.tokenHolder.getTokens().token);
+    return operation(this.getSessionToken());
+  }
+
+  private getSessionToken(): string {
+    if (this.signal.aborted) {
+      throw new ApiError('aborted');
+    }
+    return this.tokenHolder.getTokens().token;
   }
 
   private async refreshTokens(): Promise<void> {
     try {
-      const { body: tokens } = await this.http.sendRequest<TokenPair>({
+      const { status, body } = await this.http.sendRequest<Partial<TokenPair>>({
         method: 'POST',
         path: '/auth/refresh',
         body: { refreshToken: this.tokenHolder.getTokens().refreshToken },
         signal: this.signal,
       });
-      await this.tokenHolder.saveTokens(tokens);
+      const { token, refreshToken } = body;
+      // A proxy's page with status 200 must not replace the stored tokens.
+      if (!token || !refreshToken) {
+        throw new ApiError('unavailable', { status });
+      }
+      await this.tokenHolder.saveTokens({ token, refreshToken });
     } catch (error) {
       if (hasErrorKind(error, 'unauthorized')) {
         this.tokenHolder.handleRevocation();

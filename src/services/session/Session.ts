@@ -1,161 +1,219 @@
-import type { RegistrationRequest, RegistrationResponse, TokenPair } from '@bluewren/contract/auth';
+import type { RegistrationRequest } from '@bluewren/contract/auth';
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import type { Device } from '../../device/device';
-import type { HttpClient } from '../api/HttpClient';
-import type { JsonStore } from '../storage/JsonStore';
-import { ACCOUNT_STORE_ID, openAccount, type Account, type AccountIdentity } from './account';
-import { MAX_PIN_ATTEMPTS } from './pinRules';
+import type { Unsubscribe } from '../../device/core';
+import { openAccount, type Account } from './account';
+import { watchBackgroundTimeout } from './backgroundTimeout';
+import { BiometricUnlock } from './BiometricUnlock';
+import type { Credential, DeviceRegistration } from './Credential';
+import { PinVerifier } from './PinVerifier';
+import { requestRegistration } from './registration';
+import { RegistrationLockout } from './RegistrationLockout';
+import { RevocationQueue } from './RevocationQueue';
+import { SerialQueue } from './SerialQueue';
+import { SessionStorage, type SessionDependencies, type SignOutReason } from './SessionStorage';
 
-export type SignOutReason = 'requested' | 'forgotPin' | 'pinAttemptsExceeded' | 'revoked';
+export type { SessionDependencies, SignOutReason };
 
 export interface SessionState {
-  status: 'starting' | 'signedOut' | 'creatingPin' | 'locked' | 'unlocked';
+  status:
+    | 'starting'
+    | 'keychainUnavailable'
+    | 'signedOut'
+    | 'creatingPin'
+    | 'locked'
+    | 'unlocked'
+    | 'signingOut';
   /** Set while the status is `locked` or `unlocked`. */
   account: Account | null;
   signOutReason: SignOutReason | null;
 }
 
-export interface SessionDependencies {
-  device: Device;
-  http: HttpClient;
-  deviceStore: JsonStore;
-  /** Deletes the customer data that features keep outside the account's store. */
-  wipeFeatureData(reason: SignOutReason): Promise<void>;
+interface SignIn {
+  credential: Credential;
+  pinVerifier: PinVerifier;
+  biometricUnlock: BiometricUnlock;
 }
 
-interface Credential {
-  identity: AccountIdentity;
-  tokens: TokenPair;
-  cacheKey: string;
-  salt: string;
-  pinHash: string;
-  failedAttemptCount: number;
-}
-
-const CREDENTIAL_NAME = 'au.bluewren.app.credential';
-const PIN_HASH_ITERATIONS = 100_000;
-
+/** The state machine of registration, locking and signing out. */
 export class Session {
   readonly store: StoreApi<SessionState> = createStore<SessionState>(() => ({
     status: 'starting',
     account: null,
     signOutReason: null,
   }));
+  readonly registrationLockout: RegistrationLockout;
 
-  private credential: Credential | null = null;
-  private registration: Pick<Credential, 'identity' | 'tokens'> | null = null;
+  private readonly transitionQueue = new SerialQueue();
+  private readonly revocations: RevocationQueue;
+  private readonly storage: SessionStorage;
+  private readonly unsubscribeLifecycle: Unsubscribe;
+  private pendingRequest: Promise<void> | null = null;
+  private registration: DeviceRegistration | null = null;
+  private signIn: SignIn | null = null;
 
-  constructor(private readonly dependencies: SessionDependencies) {}
+  constructor(private readonly dependencies: SessionDependencies) {
+    const { device, deviceStore, http } = dependencies;
+    this.registrationLockout = new RegistrationLockout(deviceStore, device.clock);
+    this.revocations = new RevocationQueue(deviceStore, http, device.network);
+    this.storage = new SessionStorage(dependencies, this.revocations);
+    this.unsubscribeLifecycle = watchBackgroundTimeout(device, () => {
+      this.lockApp();
+      // Otherwise whoever next picks the phone up could choose the PIN.
+      void this.cancelRegistration();
+    });
+  }
 
-  async start(): Promise<void> {
-    const json = await this.dependencies.device.keychain.readSecret(CREDENTIAL_NAME);
-    this.credential = json ? JSON.parse(json) : null;
-    this.store.setState(
-      this.credential
-        ? { status: 'locked', account: this.createAccount(this.credential) }
-        : { status: 'signedOut' },
-    );
+  /** Restores the saved sign-in, locked. After `keychainUnavailable`, a further call retries. */
+  start(): Promise<void> {
+    void this.revocations.sendPendingTokens();
+    return this.transitionQueue.runTask(async () => {
+      if (this.signIn) {
+        return;
+      }
+      try {
+        const credential = await this.storage.restoreCredential();
+        if (credential) {
+          this.openSignIn(credential, 'locked');
+        } else {
+          this.publishSignedOut();
+        }
+      } catch {
+        this.store.setState({ status: 'keychainUnavailable' });
+      }
+    });
   }
 
   stop(): void {
+    this.unsubscribeLifecycle();
+    this.revocations.stop();
     this.store.getState().account?.close();
   }
 
-  async registerDevice(request: RegistrationRequest): Promise<void> {
-    const { http, device } = this.dependencies;
-    const { body } = await http.sendRequest<RegistrationResponse>({
-      method: 'POST',
-      path: '/auth/register',
-      body: { ...request, deviceName: device.system.getDeviceName() },
+  /** A call made while another is in flight joins it, so a double tap spends one attempt. */
+  registerDevice(request: RegistrationRequest): Promise<void> {
+    this.pendingRequest ??= this.transitionQueue
+      .runTask(() => this.sendRegistration(request))
+      .finally(() => {
+        this.pendingRequest = null;
+      });
+    return this.pendingRequest;
+  }
+
+  cancelRegistration(): Promise<void> {
+    return this.transitionQueue.runTask(async () => {
+      if (this.registration) {
+        this.registration = null;
+        this.storage.discardRegistration();
+        this.publishSignedOut();
+      }
     });
-    const { customer, agencyTimeZone, ...tokens } = body;
-    this.registration = {
-      identity: { customerId: customer.id, crn: request.crn, agencyTimeZone },
-      tokens,
-    };
-    this.store.setState({ status: 'creatingPin' });
   }
 
-  async createPin(pin: string): Promise<void> {
-    if (!this.registration) {
-      throw new Error('createPin requires a completed registration.');
-    }
-    const { crypto } = this.dependencies.device;
-    const salt = crypto.createRandomBase64(16);
-    this.credential = {
-      ...this.registration,
-      cacheKey: crypto.createRandomBase64(24),
-      salt,
-      pinHash: await crypto.deriveKey(pin, salt, PIN_HASH_ITERATIONS),
-      failedAttemptCount: 0,
-    };
-    await this.saveCredential();
-    this.store.setState({ status: 'unlocked', account: this.createAccount(this.credential) });
+  createPin(pin: string): Promise<void> {
+    return this.transitionQueue.runTask(async () => {
+      if (!this.registration) {
+        throw new Error('createPin requires a completed registration.');
+      }
+      const credential = await this.storage.createCredential(this.registration, pin);
+      this.registration = null;
+      this.openSignIn(credential, 'unlocked');
+    });
   }
 
+  /** The caller must first confirm the current PIN with `verifyPin`. */
+  async changePin(newPin: string): Promise<void> {
+    await this.signIn?.pinVerifier.replacePin(newPin);
+  }
+
+  /** The fifth wrong PIN in a row, here or in `unlockWithPin`, signs out. */
   async verifyPin(pin: string): Promise<boolean> {
-    const { credential } = this;
-    if (!credential) {
-      return false;
-    }
-    credential.failedAttemptCount += 1;
-    await this.saveCredential();
-    const { crypto } = this.dependencies.device;
-    const pinHash = await crypto.deriveKey(pin, credential.salt, PIN_HASH_ITERATIONS);
-    if (pinHash === credential.pinHash) {
-      credential.failedAttemptCount = 0;
-      await this.saveCredential();
-      return true;
-    }
-    if (credential.failedAttemptCount >= MAX_PIN_ATTEMPTS) {
-      await this.signOut('pinAttemptsExceeded');
-    }
-    return false;
-  }
-
-  getRemainingPinAttemptCount(): number {
-    return MAX_PIN_ATTEMPTS - (this.credential?.failedAttemptCount ?? MAX_PIN_ATTEMPTS);
+    return this.signIn !== null && this.signIn.pinVerifier.verifyPin(pin);
   }
 
   async unlockWithPin(pin: string): Promise<boolean> {
-    const isCorrect = await this.verifyPin(pin);
-    if (isCorrect) {
-      this.store.setState({ status: 'unlocked' });
-    }
-    return isCorrect;
-  }
-
-  async signOut(reason: SignOutReason): Promise<void> {
-    const { device, http, wipeFeatureData } = this.dependencies;
-    const body = { refreshToken: this.credential?.tokens.refreshToken };
-    this.credential = null;
-    this.store.getState().account?.close();
-    await device.keychain.deleteSecret(CREDENTIAL_NAME);
-    device.storage.deleteStore(ACCOUNT_STORE_ID);
-    await wipeFeatureData(reason);
-    this.store.setState({ status: 'signedOut', account: null, signOutReason: reason });
-    await Promise.allSettled([http.sendRequest({ method: 'POST', path: '/auth/sign-out', body })]);
-  }
-
-  private saveCredential(): Promise<void> {
-    return this.dependencies.device.keychain.writeSecret(
-      CREDENTIAL_NAME,
-      JSON.stringify(this.credential),
+    const { signIn } = this;
+    return (
+      signIn !== null && signIn.pinVerifier.verifyPin(pin, () => this.unlockApp(signIn.credential))
     );
   }
 
-  private createAccount(credential: Credential): Account {
-    return openAccount({
-      ...this.dependencies,
-      ...credential,
+  getRemainingPinAttemptCount(): number {
+    return this.signIn?.pinVerifier.getRemainingAttemptCount() ?? 0;
+  }
+
+  getBiometricUnlock(): BiometricUnlock {
+    if (!this.signIn) {
+      throw new Error('getBiometricUnlock requires a signed-in account.');
+    }
+    return this.signIn.biometricUnlock;
+  }
+
+  lockApp(): void {
+    if (this.signIn) {
+      this.store.setState({ status: 'locked' });
+    }
+  }
+
+  /** Closes the account at once, then wipes the phone. It does not wait for the server. */
+  signOut(reason: SignOutReason): Promise<void> {
+    const credential = this.signIn?.credential;
+    this.signIn = null;
+    this.registration = null;
+    this.store.getState().account?.close();
+    this.store.setState({ status: 'signingOut', account: null });
+    return this.transitionQueue.runTask(async () => {
+      await this.storage.wipeSignIn(reason, credential);
+      this.publishSignedOut();
+    });
+  }
+
+  private async sendRegistration(request: RegistrationRequest): Promise<void> {
+    const { http, device } = this.dependencies;
+    await this.storage.resumeWipe();
+    this.registration = await requestRegistration(http, this.registrationLockout, {
+      ...request,
+      deviceName: device.system.getDeviceName(),
+    });
+    this.storage.recordRegistration(this.registration);
+    this.store.setState({ status: 'creatingPin', signOutReason: null });
+  }
+
+  private publishSignedOut(): void {
+    this.store.setState({ status: 'signedOut', signOutReason: this.storage.getSignOutReason() });
+  }
+
+  /** Ignores a check that finished after the sign-in of `credential` ended. */
+  private unlockApp(credential: Credential): void {
+    if (this.signIn?.credential === credential) {
+      this.store.setState({ status: 'unlocked' });
+    }
+  }
+
+  private openSignIn(credential: Credential, status: 'locked' | 'unlocked'): void {
+    const { device, http } = this.dependencies;
+    const endSignIn = async (reason: SignOutReason): Promise<void> => {
+      if (this.signIn?.credential === credential) {
+        await this.signOut(reason);
+      }
+    };
+    const account = openAccount({
+      device,
+      http,
+      identity: credential.fields.identity,
+      cacheKey: credential.fields.cacheKey,
       tokenHolder: {
-        getTokens: () => credential.tokens,
-        saveTokens: (tokens) => {
-          credential.tokens = tokens;
-          return this.saveCredential();
-        },
-        handleRevocation: () => void this.signOut('revoked'),
+        getTokens: () => credential.fields.tokens,
+        saveTokens: (tokens) => credential.updateFields({ tokens }),
+        handleRevocation: () => void endSignIn('revoked'),
       },
     });
+    this.signIn = {
+      credential,
+      pinVerifier: new PinVerifier(device.crypto, credential, () =>
+        endSignIn('pinAttemptsExceeded'),
+      ),
+      biometricUnlock: new BiometricUnlock(device, credential, () => this.unlockApp(credential)),
+    };
+    this.store.setState({ status, account });
   }
 }
