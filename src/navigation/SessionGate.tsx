@@ -1,42 +1,36 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { OverlayHost } from '../components/overlays/OverlayHost';
+import { BrandCover } from '../screens/security/BrandCover';
+import { KeychainUnavailableScreen } from '../screens/security/KeychainUnavailableScreen';
+import { PrivacyCover } from '../screens/security/PrivacyCover';
+import { CreatePinScreen } from '../screens/setup/CreatePinScreen';
 import { useSessionState } from '../hooks/useSessionState';
-import { PinConfirmationProvider } from '../screens/security/PinConfirmationProvider';
-import { PinScreen } from '../screens/setup/PinScreen';
-import { AccountNavigator } from './AccountNavigator';
-import { RootStack } from './RootStack';
-import { signedOutScreens } from './screens';
-import { ThemedNavigationContainer } from './ThemedNavigationContainer';
+import type { SessionState } from '../services/session/Session';
+import { LockableAccount } from './LockableAccount';
+import { SetupNavigator } from './SetupNavigator';
 
+function renderContent({ status, account, signOutReason }: SessionState): ReactElement {
+  if (account) {
+    return <LockableAccount account={account} isLocked={status !== 'unlocked'} />;
+  }
+  switch (status) {
+    case 'signedOut':
+      return <SetupNavigator signOutReason={signOutReason} />;
+    case 'creatingPin':
+      return <CreatePinScreen />;
+    case 'keychainUnavailable':
+      return <KeychainUnavailableScreen />;
+    default:
+      return <BrandCover />;
+  }
+}
+
+/** Shows the part of the app that the session's status allows. */
 export function SessionGate(): ReactElement {
-  const { status, account, signOutReason } = useSessionState();
+  const sessionState = useSessionState();
   return (
     <>
-      {status === 'signedOut' && (
-        <OverlayHost>
-          <ThemedNavigationContainer>
-            <RootStack
-              screens={signedOutScreens}
-              initialRouteName={
-                signOutReason && signOutReason !== 'requested' ? 'Registration' : 'Welcome'
-              }
-            />
-          </ThemedNavigationContainer>
-        </OverlayHost>
-      )}
-      {account && (
-        <View style={status === 'unlocked' ? styles.visible : styles.hidden}>
-          <PinConfirmationProvider>
-            <AccountNavigator account={account} />
-          </PinConfirmationProvider>
-        </View>
-      )}
-      {(status === 'creatingPin' || status === 'locked') && (
-        <PinScreen isCreating={status === 'creatingPin'} />
-      )}
+      {renderContent(sessionState)}
+      <PrivacyCover />
     </>
   );
 }
-
-const styles = StyleSheet.create({ visible: { flex: 1 }, hidden: { display: 'none' } });

@@ -1,36 +1,36 @@
-import { registrationSchema } from '@bluewren/contract/auth';
-import { useState, type ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../components/Button';
-import { Card } from '../../components/Card';
-import { ErrorNotice } from '../../components/ErrorNotice';
-import { FormTextField } from '../../components/fields/FormTextField';
+import type { ScrollView } from 'react-native';
+import { NavigationRow } from '../../components/NavigationRow';
 import { Page } from '../../components/page/Page';
-import { useServices } from '../../hooks/useServices';
-import { useValidatedForm } from '../../hooks/useValidatedForm';
+import { PageHeading } from '../../components/page/PageHeading';
+import type { ScreenProps } from '../../navigation/types';
+import { RegistrationForm } from './RegistrationForm';
+import { SetupProgress } from './SetupProgress';
 
-export function RegistrationScreen(): ReactElement {
+const HELP_LINKS = [
+  { topicId: 'notRegistered', icon: 'help-circle' },
+  { topicId: 'findCrn', icon: 'search' },
+  { topicId: 'forgotPassword', icon: 'key' },
+] as const;
+
+export function RegistrationScreen({ navigation }: ScreenProps<'Registration'>): ReactElement {
   const { t } = useTranslation();
-  const { session } = useServices();
-  const [error, setError] = useState<Error | null>(null);
-  const { control, handleSubmit, formState } = useValidatedForm({
-    schema: registrationSchema,
-    defaultValues: { crn: '', password: '' },
-  });
-  const submitForm = handleSubmit((request) => session.registerDevice(request).catch(setError));
+  const scrollRef = useRef<ScrollView>(null);
   return (
-    <Page title={t('registration.title')}>
-      <Card>
-        {error && <ErrorNotice error={error} />}
-        <FormTextField control={control} name="crn" label={t('registration.crn')} />
-        <FormTextField
-          control={control}
-          name="password"
-          label={t('registration.password')}
-          secureTextEntry
+    <Page scrollRef={scrollRef}>
+      <SetupProgress step={1} />
+      <PageHeading title={t('registration.title')} subtitle={t('registration.subtitle')} />
+      <RegistrationForm onFailure={() => scrollRef.current?.scrollTo({ y: 0, animated: false })} />
+      {HELP_LINKS.map(({ topicId, icon }) => (
+        <NavigationRow
+          key={topicId}
+          icon={icon}
+          title={t(`registration.help.${topicId}.title`)}
+          subtitle={t(`registration.help.${topicId}.subtitle`)}
+          onPress={() => navigation.navigate('Help', { topicId })}
         />
-        <Button label={t('common.continue')} isBusy={formState.isSubmitting} onPress={submitForm} />
-      </Card>
+      ))}
     </Page>
   );
 }

@@ -2,21 +2,16 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { AppText } from '../../../components/AppText';
-import { Icon, type IconName } from '../../../components/Icon';
+import { Icon } from '../../../components/Icon';
 import { useLanguage } from '../../../hooks/useLanguage';
+import { FingerprintIcon } from './FingerprintIcon';
 import { KeypadKey } from './KeypadKey';
-
-export interface KeypadAction {
-  icon: IconName;
-  label: string;
-  onPress(): void;
-}
 
 interface KeypadProps {
   onDigit(digit: string): void;
   onDelete(): void;
-  /** Fills the empty corner of the bottom row. */
-  extraAction?: KeypadAction;
+  /** Adds a fingerprint key to the bottom row. */
+  onBiometricPress?(): void;
 }
 
 const DIGIT_ROWS = ['123', '456', '789'];
@@ -24,7 +19,7 @@ const COMPACT_WINDOW_HEIGHT = 740;
 const regularMetrics = { keySize: 72, rowGap: 16 };
 const compactMetrics = { keySize: 56, rowGap: 8 };
 
-export function Keypad({ onDigit, onDelete, extraAction }: KeypadProps): ReactElement {
+export function Keypad({ onDigit, onDelete, onBiometricPress }: KeypadProps): ReactElement {
   const { t } = useTranslation();
   const { keySize, rowGap } =
     useWindowDimensions().height < COMPACT_WINDOW_HEIGHT ? compactMetrics : regularMetrics;
@@ -44,11 +39,6 @@ export function Keypad({ onDigit, onDelete, extraAction }: KeypadProps): ReactEl
       </AppText>
     </KeypadKey>
   );
-  const renderActionKey = ({ icon, label, onPress }: KeypadAction): ReactElement => (
-    <KeypadKey variant="action" label={label} size={keySize} onPress={onPress}>
-      <Icon name={icon} size={26} color="brand" />
-    </KeypadKey>
-  );
 
   return (
     <View style={[styles.keypad, { rowGap }]}>
@@ -58,9 +48,22 @@ export function Keypad({ onDigit, onDelete, extraAction }: KeypadProps): ReactEl
         </View>
       ))}
       <View style={rowStyle}>
-        {extraAction ? renderActionKey(extraAction) : <View style={{ width: keySize }} />}
+        {onBiometricPress ? (
+          <KeypadKey
+            variant="action"
+            label={t('biometrics.unlockButton')}
+            size={keySize}
+            onPress={onBiometricPress}
+          >
+            <FingerprintIcon size={32} />
+          </KeypadKey>
+        ) : (
+          <View style={{ width: keySize }} />
+        )}
         {renderDigitKey('0')}
-        {renderActionKey({ icon: 'delete', label: t('pin.deleteDigit'), onPress: onDelete })}
+        <KeypadKey variant="action" label={t('pin.deleteDigit')} size={keySize} onPress={onDelete}>
+          <Icon name="delete" size={26} color="brand" />
+        </KeypadKey>
       </View>
     </View>
   );

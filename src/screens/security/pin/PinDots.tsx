@@ -29,6 +29,6 @@ export function PinDots({ filledCount, hasError }: PinDotsProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  row: { alignSelf: 'center', gap: 16 },
+  row: { alignSelf: 'center', marginTop: 24, gap: 16 },
   dot: { width: 20, height: 20, borderRadius: 10, borderWidth: 2 },
 });

@@ -5,7 +5,8 @@ import { AppText } from '../../../components/AppText';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { useDevice } from '../../../hooks/useServices';
 import { PIN_LENGTH } from '../../../services/session/pinRules';
-import { Keypad, type KeypadAction } from './Keypad';
+import { CenteredHeading } from './CenteredHeading';
+import { Keypad } from './Keypad';
 import { PinDots } from './PinDots';
 
 export interface PinEntryProps {
@@ -15,19 +16,25 @@ export interface PinEntryProps {
   onSubmit(pin: string): Promise<string | null>;
   /** Shown until the first submission. */
   initialError?: string;
-  extraAction?: KeypadAction;
+  /** Resolves like `onSubmit`. */
+  onBiometricUnlock?(): Promise<string | null>;
 }
 
 /** Heading, dots and keypad. Digits that are typed during a submission start the next entry. */
-export function PinEntry(props: PinEntryProps): ReactElement {
+export function PinEntry({
+  title,
+  subtitle,
+  onSubmit,
+  initialError,
+  onBiometricUnlock,
+}: PinEntryProps): ReactElement {
   const { t } = useTranslation();
   const { haptics } = useDevice();
   // A ref, because several presses can arrive before the next render.
   const digitsRef = useRef('');
   const [digitCount, setDigitCount] = useState(0);
   const [isSubmitting, setIsSubmitting] = useState(false);
-  const [error, setError] = useState(props.initialError);
-  useAnnouncement(props.title);
+  const [error, setError] = useState(initialError);
   useAnnouncement(error);
 
   function setDigits(digits: string): void {
@@ -35,10 +42,10 @@ export function PinEntry(props: PinEntryProps): ReactElement {
     setDigitCount(digits.length);
   }
 
-  async function submitPin(pin: string): Promise<void> {
+  async function showResult(pendingRefusal: Promise<string | null>): Promise<void> {
     setError(undefined);
     setIsSubmitting(true);
-    const refusal = await props.onSubmit(pin).catch(() => t('pin.storageFailed'));
+    const refusal = await pendingRefusal.catch(() => t('pin.storageFailed'));
     setIsSubmitting(false);
     if (refusal !== null) {
       haptics.playFeedback('error');
@@ -52,20 +59,13 @@ export function PinEntry(props: PinEntryProps): ReactElement {
       setDigits(digits);
     } else {
       setDigits('');
-      void submitPin(digits);
+      void showResult(onSubmit(digits));
     }
   }
 
   return (
     <View>
-      <View style={styles.heading}>
-        <AppText variant="title" role="heading" align="center">
-          {props.title}
-        </AppText>
-        <AppText color="mutedText" align="center">
-          {props.subtitle}
-        </AppText>
-      </View>
+      <CenteredHeading title={title} subtitle={subtitle} />
       <PinDots
         filledCount={isSubmitting && digitCount === 0 ? PIN_LENGTH : digitCount}
         hasError={error !== undefined && digitCount === 0}
@@ -80,14 +80,13 @@ export function PinEntry(props: PinEntryProps): ReactElement {
       <Keypad
         onDigit={appendDigit}
         onDelete={() => setDigits(digitsRef.current.slice(0, -1))}
-        extraAction={props.extraAction}
+        onBiometricPress={onBiometricUnlock && (() => showResult(onBiometricUnlock()))}
       />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  heading: { gap: 4, marginBottom: 24 },
   // Fits two lines, so that an error does not move the keys.
   errorSlot: { minHeight: 52, paddingVertical: 6, justifyContent: 'center' },
 });
