@@ -45,3 +45,33 @@ test('the payment card shows both balances, the split and the status', async ({ 
   await expect(phone.getText('Active')).toBeVisible();
   await checkScreen(page, 'payment-card');
 });
+
+test('acceptance 7: cards that were never opened show in airplane mode', async ({
+  page,
+  phone,
+}) => {
+  const cardsFetched = page.waitForEvent('requestfinished', (request) =>
+    request.url().endsWith('/cards'),
+  );
+  await phone.signInNewFamily();
+  await cardsFetched;
+  await phone.setAirplaneMode(true);
+  await phone.restartAndUnlock();
+
+  await phone.pressButton('Concession cards');
+
+  await expect(phone.getText('Health Care Card')).toBeVisible();
+  await expect(phone.getText(/^Offline\. Showing what was saved/)).toBeVisible();
+  await checkScreen(page, 'cards-offline');
+});
+
+test('acceptance 7: submit buttons are disabled in airplane mode', async ({ phone }) => {
+  await phone.signInNewFamily('managed');
+  await phone.pressButton('Payment card');
+  await phone.pressButton('Transfer');
+
+  await phone.setAirplaneMode(true);
+
+  await expect(phone.getButton('Review transfer')).toBeDisabled();
+  await expect(phone.getText('Needs connection')).toBeVisible();
+});

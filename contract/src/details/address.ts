@@ -22,8 +22,3 @@ export const addressSchema: Joi.ObjectSchema<Address> = Joi.object({
     .messages({ '*': 'address.stateRequired' }),
   postcode: createDigitsSchema(/^\d{4}$/, 'address.postcodeInvalid'),
 }).required();
-
-/** Formats as `12 Wattle Street, Parramatta NSW 2150`. */
-export function formatAddress({ line1, suburb, state, postcode }: Address): string {
-  return `${line1}, ${suburb} ${state} ${postcode}`;
-}

@@ -1,7 +1,8 @@
 import { ACCOMMODATION_TYPES } from '@bluewren/contract/details/accommodation';
 import type { PersonalDetails } from '@bluewren/contract/details/personalDetails';
 import Joi from 'joi';
-import { defineRecordSource, type RecordSource } from '../records/recordSource';
+import type { RecordSource } from '../records/recordSource';
+import { saveCurrentEmail } from './heldEmailAddresses';
 
 // Looser than the form rules, so that a customer can see and correct an irregular agency record.
 const responseSchema = Joi.object<PersonalDetails>({
@@ -21,7 +22,7 @@ const responseSchema = Joi.object<PersonalDetails>({
     .required(),
   contact: Joi.object({
     mobile: Joi.string().allow(null).default(null),
-    email: Joi.string().allow(null).default(null),
+    email: Joi.string().email({ tlds: false }).allow(null).default(null).failover(null),
   }).required(),
   bankAccount: Joi.object({
     bsb: Joi.string()
@@ -36,7 +37,11 @@ const responseSchema = Joi.object<PersonalDetails>({
     .required(),
 });
 
-export const detailsSource: RecordSource<PersonalDetails> = defineRecordSource(
-  'details',
+export const detailsSource: RecordSource<PersonalDetails> = {
+  resource: 'details',
   responseSchema,
-);
+  async createCopy(details, transaction, customerId, fetchedAt) {
+    await saveCurrentEmail(transaction, customerId, details.contact.email, fetchedAt);
+    return details;
+  },
+};

@@ -1,5 +1,7 @@
 import type { ServerFeature } from '../feature';
 import { registerRecordRoute } from '../records/recordRoutes';
+import { registerSubmissionRoute } from '../submissions/submissionRoute';
+import { cardTransfer } from './cardTransfer';
 import { managedAccountSource } from './managedAccountSource';
 
 export const managedAccountFeature: ServerFeature = {
@@ -11,5 +13,6 @@ export const managedAccountFeature: ServerFeature = {
       readRecord: (customer, options) =>
         context.records.readRecord(customer, managedAccountSource, options),
     });
+    registerSubmissionRoute(app, context, cardTransfer);
   },
 };

@@ -49,3 +49,14 @@ test('the full-screen view names the card', async () => {
 
   expect(await screen.findByRole('heading', { name: 'Health Care Card' })).toBeOnTheScreen();
 });
+
+test('the transfer sheet shows the balances after the transfer', async () => {
+  await renderFeature('payment-card', 'managed');
+  await userEvent.press(await screen.findByRole('button', { name: 'Transfer' }));
+  await userEvent.type(await screen.findByLabelText('Amount'), '15');
+
+  await userEvent.press(screen.getByRole('button', { name: 'Review transfer' }));
+
+  expect(await screen.findByText('$135.00')).toBeOnTheScreen();
+  expect(screen.getByText('$25.00')).toBeOnTheScreen();
+});

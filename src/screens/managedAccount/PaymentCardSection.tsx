@@ -3,9 +3,11 @@ import { formatMoney } from '@bluewren/contract/money';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Divider } from 'react-native-paper';
+import { AppText } from '../../components/AppText';
+import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { DetailRow } from '../../components/DetailRow';
-import { AppText } from '../../components/AppText';
 import { NavigationRow } from '../../components/NavigationRow';
 import { Notice } from '../../components/Notice';
 import { ProgressBar } from '../../components/ProgressBar';
@@ -47,6 +49,7 @@ export function PaymentCardSection({ account }: { account: ManagedAccount | null
           label={t('managedAccount.balance')}
           value={formatMoney(account.balanceCents)}
         />
+        <Divider />
         <ProgressBar
           fraction={account.managedPercent / 100}
           label={t('managedAccount.splitLabel')}
@@ -58,6 +61,11 @@ export function PaymentCardSection({ account }: { account: ManagedAccount | null
           })}
         </AppText>
       </Card>
+      <Button
+        icon="repeat"
+        label={t('transfer.title')}
+        onPress={() => navigation.navigate('Transfer')}
+      />
       <NavigationRow
         icon="list"
         title={t('managedAccount.transactions')}
