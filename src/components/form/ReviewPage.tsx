@@ -9,6 +9,7 @@ import { Button } from '../Button';
 import { Card } from '../Card';
 import { ConfirmDialog } from '../overlays/ConfirmDialog';
 import { Page } from '../page/Page';
+import { DoubleTapGuard } from './DoubleTapGuard';
 import { SubmissionNotice } from './SubmissionNotice';
 import { SubmitButton } from './SubmitButton';
 import { SummaryRows, type SummaryRow } from './SummaryRows';
@@ -40,7 +41,10 @@ export function ReviewPage<Fields extends FieldValues, Value>(
   props: ReviewPageProps<Fields, Value>,
 ): ReactElement {
   const { submission, value, onEdit } = props;
-  const { status } = submission.progress;
+  const { progress, attempt } = submission;
+  const { status } = progress;
+  const isRetry = JSON.stringify(attempt?.draft.value) === JSON.stringify(value);
+  const sendState = { progress, attempt: isRetry ? attempt : undefined };
   const { t } = useTranslation();
   const scrollRef = useRef<ScrollView>(null);
   const [confirmation, setConfirmation] = useState<Confirmation | null>(null);
@@ -58,7 +62,6 @@ export function ReviewPage<Fields extends FieldValues, Value>(
   }
 
   function confirmAndSend(): void {
-    const isRetry = JSON.stringify(submission.attempt?.draft.value) === JSON.stringify(value);
     const requiredConfirmation = isRetry ? null : props.getConfirmation?.(value);
     if (requiredConfirmation) {
       setConfirmation(requiredConfirmation);
@@ -74,10 +77,12 @@ export function ReviewPage<Fields extends FieldValues, Value>(
       subtitle={t('form.review.subtitle')}
       onBack={onEdit}
       footer={
-        <SubmitButton submission={submission} label={props.sendLabel} onPress={confirmAndSend} />
+        <DoubleTapGuard>
+          <SubmitButton submission={sendState} label={props.sendLabel} onPress={confirmAndSend} />
+        </DoubleTapGuard>
       }
     >
-      <SubmissionNotice submission={submission} />
+      <SubmissionNotice submission={sendState} />
       <Card title={props.formTitle}>
         <SummaryRows rows={props.listReviewRows(value)} />
       </Card>

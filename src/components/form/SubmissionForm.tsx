@@ -32,6 +32,7 @@ export function SubmissionForm<Fields extends FieldValues, Value>({
   const [reviewedValue, setReviewedValue] = useState(submission.attempt?.draft.value);
   const openReview = submission.form.handleSubmit((value) => {
     Keyboard.dismiss();
+    submission.dismissResult();
     setReviewedValue(value);
   });
   return (

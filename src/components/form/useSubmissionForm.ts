@@ -39,6 +39,7 @@ export interface Submission<Fields extends FieldValues, Value> extends SenderSta
   /** True once a send has begun, now or before a restart. The form must then stay mounted. */
   hasStarted: boolean;
   sendValue(value: Value): Promise<void>;
+  dismissResult(): void;
 }
 
 /**
@@ -80,5 +81,6 @@ export function useSubmissionForm<Fields extends FieldValues, Value>(
   }
 
   const hasStarted = attempt !== undefined || progress.status !== 'idle';
-  return { form, initialFields, progress, attempt, hasStarted, sendValue };
+  const dismissResult = (): void => sender.dismissResult();
+  return { form, initialFields, progress, attempt, hasStarted, sendValue, dismissResult };
 }

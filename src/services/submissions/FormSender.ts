@@ -65,6 +65,14 @@ export class FormSender<Draft> {
     }
   }
 
+  /** Clears the result of a send that ended without a new receipt. */
+  dismissResult(): void {
+    const { status } = this.store.getState().progress;
+    if (status === 'failed' || status === 'earlierAccepted') {
+      this.store.setState({ progress: { status: 'idle' } });
+    }
+  }
+
   private async sendBody(body: unknown, draft: Draft): Promise<SendProgress> {
     const { attempt } = this.store.getState();
     if (attempt && JSON.stringify(attempt.body) === JSON.stringify(body)) {

@@ -6,6 +6,7 @@ import {
   type SettleResponse,
 } from '@bluewren/contract/submissions';
 import { ApiError, hasErrorKind } from '../api/ApiError';
+import { homeRecord } from '../records/homeRecord';
 import type { RecordDefinition } from '../records/recordDefinition';
 import { reloadRecords } from '../records/recordQueries';
 import type { Account } from '../session/account';
@@ -13,7 +14,7 @@ import { receiptsRecord, saveReceipt } from './receiptsRecord';
 
 export interface SubmissionTarget {
   path: string;
-  /** Reloaded, with Receipts, as soon as a reference arrives. */
+  /** Reloaded, with Receipts and Home, as soon as a reference arrives. */
   affectedRecords: RecordDefinition<unknown>[];
 }
 
@@ -39,7 +40,8 @@ function applyAcceptance(
   receipt: AcceptedReceipt,
 ): void {
   saveReceipt(account, receipt);
-  void reloadRecords(account, [receiptsRecord, ...target.affectedRecords]);
+  const records = new Set([receiptsRecord, homeRecord, ...target.affectedRecords]);
+  void reloadRecords(account, [...records]);
 }
 
 /** Sends one request. After any error but a refusal or a voided key, the outcome is unknown. */
