@@ -1,15 +1,7 @@
 import { listAgencySubmissions } from '../support/submissions';
+import { AMOUNT_LABEL, reviewAdvance, sendAdvance } from './support/advanceSteps';
 import { checkScreen } from './support/checkScreen';
 import { expect, test } from './support/fixtures';
-import type { PhoneDriver } from './support/PhoneDriver';
-
-const AMOUNT_LABEL = 'How much do you need?';
-
-async function reviewAdvance(phone: PhoneDriver, typedAmount: string) {
-  await phone.pressButton('Advance');
-  await phone.getField(AMOUNT_LABEL).fill(typedAmount);
-  await phone.pressButton('Review claim');
-}
 
 test('acceptance 5: 600 against a maximum of $500 shows "Up to $500"', async ({ page, phone }) => {
   await phone.signInNewFamily();
@@ -20,13 +12,20 @@ test('acceptance 5: 600 against a maximum of $500 shows "Up to $500"', async ({ 
   await checkScreen(page, 'advance-over-maximum');
 });
 
-test('a claim ends with a receipt, and "Done" returns Home', async ({ page, phone, backend }) => {
-  const { crn } = await phone.signInNewFamily();
+test('the review states the fortnightly repayment', async ({ page, phone }) => {
+  await phone.signInNewFamily();
+
   await reviewAdvance(phone, '400');
+
+  await expect(phone.getHeading('Check and send')).toBeVisible();
   await expect(phone.getText('$30.80 a fortnight')).toBeVisible();
   await checkScreen(page, 'advance-review');
+});
 
-  await phone.pressButton('Send claim');
+test('a claim ends with a receipt, and "Done" returns Home', async ({ page, phone, backend }) => {
+  const { crn } = await phone.signInNewFamily();
+
+  await sendAdvance(phone, '400');
 
   await expect(phone.getHeading('Advance claim sent')).toBeVisible();
   const [{ reference }] = await listAgencySubmissions(backend, crn);
@@ -34,4 +33,27 @@ test('a claim ends with a receipt, and "Done" returns Home', async ({ page, phon
   await checkScreen(page, 'receipt-new');
   await phone.pressButton('Done');
   await expect(phone.getText('Next payment')).toBeVisible();
+});
+
+test('an approved advance replaces the form', async ({ page, phone, backend }) => {
+  const { crn } = await phone.signInNewFamily();
+  await sendAdvance(phone, '400');
+  await phone.pressButton('Done');
+  await backend.runAgencyJobs(crn);
+  await phone.restartAndUnlock();
+
+  await phone.pressButton('Advance');
+
+  await expect(phone.getText('Approved')).toBeVisible();
+  await expect(phone.getField(AMOUNT_LABEL)).toBeHidden();
+  await checkScreen(page, 'advance-open');
+});
+
+test('an ineligible customer sees the reason from the agency', async ({ page, phone }) => {
+  await phone.signInNewFamily('managed');
+
+  await phone.pressButton('Advance');
+
+  await expect(phone.getText(/the most we can advance you in 12 months/)).toBeVisible();
+  await checkScreen(page, 'advance-ineligible');
 });

@@ -9,7 +9,8 @@ import { AgencyRejection } from '../AgencyRejection';
 import { defineFamilyRecord, getAgencyDate, type Family, type FamilyTemplate } from '../family';
 import type { AgencyFeature, AgencyJob } from '../feature';
 import { scheduleJob } from '../jobs';
-import { postPayment } from '../payments/ledger';
+import { postPayment, startAdvanceRepayment } from '../payments/ledger';
+import { getByReference } from '../submissions/references';
 import { registerSubmissionHandler } from '../submissions/submissionHandler';
 import { changeSubmissionStatus } from '../submissions/submissionLog';
 
@@ -47,10 +48,7 @@ function assessEligibility(family: Family): AdvanceRecord {
 const approvalJob: AgencyJob<string> = {
   name: 'approveAdvance',
   async run(agency, family, reference) {
-    const claim = getStoredAdvance(family).claims.find((entry) => entry.reference === reference);
-    if (!claim) {
-      throw new Error(`No advance claim has the reference ${reference}.`);
-    }
+    const claim = getByReference(getStoredAdvance(family).claims, reference);
     claim.status = 'approved';
     claim.outstandingCents = claim.amountCents;
     postPayment(family, {
@@ -61,6 +59,10 @@ const approvalJob: AgencyJob<string> = {
       date: getAgencyDate(),
       amountCents: claim.amountCents,
       status: 'paid',
+    });
+    startAdvanceRepayment(family, {
+      totalCents: claim.amountCents,
+      instalmentCents: claim.repaymentCents,
     });
     const resources = ['advance', 'payments'];
     await changeSubmissionStatus(agency, family, { reference, status: 'approved', resources });

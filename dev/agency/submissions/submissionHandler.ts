@@ -1,8 +1,8 @@
-import { randomInt } from 'node:crypto';
 import { IDEMPOTENCY_KEY_HEADER, type AgencyStatus } from '@bluewren/contract/submissions';
 import type { FastifyInstance } from 'fastify';
 import { AgencyRejection } from '../AgencyRejection';
 import type { Family } from '../family';
+import { createReference } from './references';
 import { resolveOutcome, type Outcome } from './submissionLog';
 
 interface SubmissionHandler<Body> {
@@ -15,17 +15,8 @@ interface SubmissionHandler<Body> {
   acceptSubmission(family: Family, body: Body, reference: string): void;
 }
 
-// Omits 0, 1, I, L and O, which are easily confused.
-const REFERENCE_ALPHABET = '23456789ABCDEFGHJKMNPQRSTUVWXYZ';
 const REJECT_FAULT_REASON = 'We cannot accept this while your record is being reviewed.';
 const VOIDED_KEY_REASON = 'This arrived after it was cancelled. Send it again.';
-
-function createReferenceGroup(): string {
-  const characters = Array.from({ length: 4 }, () =>
-    REFERENCE_ALPHABET.charAt(randomInt(REFERENCE_ALPHABET.length)),
-  );
-  return characters.join('');
-}
 
 function decideOutcome<Body>(
   handler: SubmissionHandler<Body>,
@@ -36,7 +27,7 @@ function decideOutcome<Body>(
     return { state: 'rejected', reason: REJECT_FAULT_REASON };
   }
   const { path, referencePrefix, initialStatus = 'submitted' } = handler;
-  const reference = `${referencePrefix}-${createReferenceGroup()}-${createReferenceGroup()}`;
+  const reference = createReference(referencePrefix);
   try {
     handler.acceptSubmission(family, body, reference);
   } catch (error) {

@@ -2,6 +2,7 @@ import type { AgencyStatus } from '@bluewren/contract/submissions';
 import { notifyRecordsChanged } from '../events';
 import { defineFamilyRecord, type Family } from '../family';
 import type { Agency } from '../feature';
+import { getByReference } from './references';
 
 export interface AcceptedSubmission {
   state: 'accepted';
@@ -53,10 +54,7 @@ export function changeSubmissionStatus(
   family: Family,
   { reference, status, reason, resources = [] }: StatusChange,
 ): Promise<void> {
-  const submission = listAcceptedSubmissions(family).find((entry) => entry.reference === reference);
-  if (!submission) {
-    throw new Error(`No accepted submission has the reference ${reference}.`);
-  }
+  const submission = getByReference(listAcceptedSubmissions(family), reference);
   submission.status = status;
   submission.reason = reason ?? null;
   return notifyRecordsChanged(agency, family, ['submissions', ...resources]);

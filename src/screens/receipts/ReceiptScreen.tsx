@@ -7,7 +7,9 @@ import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { DetailRow } from '../../components/DetailRow';
+import { DoubleTapGuard } from '../../components/form/DoubleTapGuard';
 import { SummaryRows } from '../../components/form/SummaryRows';
+import { NavigationRow } from '../../components/NavigationRow';
 import { Notice } from '../../components/Notice';
 import { Page } from '../../components/page/Page';
 import { useDateFormatter } from '../../hooks/useDateFormatter';
@@ -42,6 +44,7 @@ export function ReceiptScreen({ navigation, route }: ScreenProps<'Receipt'>): Re
   const record = useReceipts();
   const receipt = record.data?.items.find(({ id }) => id === initialReceipt.id) ?? initialReceipt;
   const description = useReceiptDescription(receipt);
+  const { link } = description;
   const tone = tonesByStatus[receipt.status];
   const message = explainStatus(t, receipt.status);
   const returnHome = (): void => navigation.dispatch(createNavigationAction(destinations.home));
@@ -51,7 +54,13 @@ export function ReceiptScreen({ navigation, route }: ScreenProps<'Receipt'>): Re
     <Page
       record={isNew ? undefined : record}
       onBack={isNew ? null : undefined}
-      footer={isNew && <Button label={t('common.done')} onPress={returnHome} />}
+      footer={
+        isNew && (
+          <DoubleTapGuard>
+            <Button label={t('common.done')} onPress={returnHome} />
+          </DoubleTapGuard>
+        )
+      }
     >
       {isNew && tone !== 'danger' ? (
         <ReceiptHeading
@@ -80,6 +89,13 @@ export function ReceiptScreen({ navigation, route }: ScreenProps<'Receipt'>): Re
         <SummaryRows rows={description.rows} />
         <DetailRow label={t('receipts.status')} value={<StatusPill status={receipt.status} />} />
       </Card>
+      {link && (
+        <NavigationRow
+          icon={link.icon}
+          title={link.title}
+          onPress={() => navigation.dispatch(createNavigationAction(link.destination))}
+        />
+      )}
       {isNew && (
         <AppText variant="label" color="mutedText" align="center">
           {t('receipts.findAgain')}

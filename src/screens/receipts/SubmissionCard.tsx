@@ -1,5 +1,5 @@
 import type { ReceiptStatus } from '@bluewren/contract/submissions';
-import type { ReactElement } from 'react';
+import type { PropsWithChildren, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
 import { Icon, type IconName } from '../../components/Icon';
@@ -8,7 +8,7 @@ import { RowContent } from '../../components/RowContent';
 import { usePalette } from '../../theme/theme';
 import { StatusPill } from './StatusPill';
 
-interface SubmissionCardProps {
+interface SubmissionCardProps extends PropsWithChildren {
   icon: IconName;
   title: string;
   subtitle: string;
@@ -25,12 +25,14 @@ export function SubmissionCard({
   status,
   reason,
   onPress,
+  children,
   ...contentProps
 }: SubmissionCardProps): ReactElement {
   const borderTopColor = usePalette().divider;
   return (
     <ListCard onPress={onPress} style={styles.card}>
       <RowContent {...contentProps} trailing={onPress && <Icon name="chevron-right" />} />
+      {children}
       <View style={[styles.footer, { borderTopColor }]}>
         <StatusPill status={status} />
         {reference !== null && (
