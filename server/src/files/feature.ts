@@ -1,10 +1,19 @@
 import { Readable } from 'node:stream';
-import { FILE_EXTENSIONS, fileKeySchema, MAX_FILE_BYTES } from '@bluewren/contract/files';
+import {
+  FILE_EXTENSIONS,
+  fileKeySchema,
+  MAX_FILE_BYTES,
+  type StoredFile,
+} from '@bluewren/contract/files';
 import multipart from '@fastify/multipart';
 import Joi from 'joi';
+import type { ServerContext } from '../context';
+import type { Customer } from '../customers/customer';
 import type { ServerFeature } from '../feature';
+import { ensureLetterFile } from '../letters/letterFile';
+import { getOwnedLetter } from '../letters/letterList';
 import { deleteUnattachedFilesJob } from './cleanUpJob';
-import { deleteFile, getOwnedFile, readFileChunks } from './fileStore';
+import { deleteFile, findOwnedFile, getOwnedFile, readFileChunks } from './fileStore';
 import { receiveUpload } from './receiveUpload';
 
 interface FileRoute {
@@ -12,6 +21,19 @@ interface FileRoute {
 }
 
 const params = Joi.object({ fileKey: fileKeySchema.required() });
+
+/** A key that is not in the store may be that of a letter that has not been opened yet. */
+async function resolveFile(
+  context: ServerContext,
+  customer: Customer,
+  fileKey: string,
+): Promise<StoredFile> {
+  const storedFile = await findOwnedFile(context.database, customer.id, fileKey);
+  return (
+    storedFile ??
+    ensureLetterFile(context, customer, await getOwnedLetter(context, customer, fileKey))
+  );
+}
 
 export const filesFeature: ServerFeature = {
   jobs: [deleteUnattachedFilesJob],
@@ -32,7 +54,7 @@ export const filesFeature: ServerFeature = {
       '/files/:fileKey',
       { compress: false, schema: { summary: 'Download a file', params } },
       async ({ customer, params: { fileKey } }, reply) => {
-        const file = await getOwnedFile(database, customer.id, fileKey);
+        const file = await resolveFile(context, customer, fileKey);
         return reply
           .type(file.mime)
           .header('content-length', file.sizeBytes)

@@ -1,8 +1,9 @@
+import { MAX_PAGE_BYTES } from '@bluewren/contract/documentPages';
 import sharp, { type Sharp } from 'sharp';
 import { HttpError } from '../http/HttpError';
 
 const MAX_MEGAPIXELS = 52;
-const JPEG_QUALITIES = [85, 70, 55];
+const JPEG_QUALITIES = [85, 70, 55, 40];
 const JPEG_END_MARKER = Buffer.from([0xff, 0xd9]);
 
 // Each image is read once, so libvips's operation cache would only retain memory.
@@ -18,13 +19,13 @@ function hasTrailer(jpeg: Buffer): boolean {
   return jpeg.indexOf(JPEG_END_MARKER) !== jpeg.length - JPEG_END_MARKER.length;
 }
 
-/** Uses the highest quality that does not enlarge the file, so that it stays within size limits. */
+/** Uses the highest quality that does not enlarge the file beyond the size limit of a page. */
 async function encodeJpeg(original: Buffer): Promise<Buffer> {
   let encoded = original;
   for (const quality of JPEG_QUALITIES) {
     // Optimised Huffman tables would need the coefficients of the whole image in memory.
     encoded = await openImage(original).jpeg({ quality, optimiseCoding: false }).toBuffer();
-    if (encoded.length <= original.length) {
+    if (encoded.length <= Math.max(original.length, MAX_PAGE_BYTES)) {
       break;
     }
   }

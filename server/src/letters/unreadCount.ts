@@ -1,13 +1,13 @@
 import type { ServerContext } from '../context';
 import type { Customer } from '../customers/customer';
 import type { ReadOptions, RecordCopy } from '../records/RecordStore';
+import { readLetters } from './letterList';
 
-export const readUnreadLetterCount: (
+export async function readUnreadLetterCount(
   context: ServerContext,
   customer: Customer,
   options: ReadOptions,
-) => Promise<RecordCopy<number>> = async ({ clock }) => ({
-  data: 0,
-  asAt: clock.getTime().toISOString(),
-  isStale: false,
-});
+): Promise<RecordCopy<number>> {
+  const letters = await readLetters(context, customer, options);
+  return { ...letters, data: letters.data.items.filter((letter) => !letter.read).length };
+}
