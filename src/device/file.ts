@@ -9,8 +9,6 @@ export interface FileSystem {
   writeBytes(path: string, bytes: Uint8Array): Promise<void>;
   /** Writes `text` as UTF-8. */
   writeText(path: string, text: string): Promise<void>;
-  /** Copies the output of a picker or compressor to `path`, then deletes the temporary file. */
-  importFile(temporaryUri: string, path: string): Promise<void>;
   moveFile(sourcePath: string, targetPath: string): Promise<void>;
   /** Returns null when no file exists at `path`. */
   getFileSize(path: string): Promise<number | null>;

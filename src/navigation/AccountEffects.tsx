@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { CardEffects } from '../screens/cards/CardEffects';
+import { LetterEffects } from '../screens/letters/LetterEffects';
 import { MessageEffects } from '../screens/messages/MessageEffects';
 import { PaymentEffects } from '../screens/payments/PaymentEffects';
 import { ReceiptEffects } from '../screens/receipts/ReceiptEffects';
@@ -13,6 +14,7 @@ export function AccountEffects(): ReactElement {
       <PaymentEffects />
       <ReceiptEffects />
       <CardEffects />
+      <LetterEffects />
       <VaultEffects />
       <UploadEffects />
       <MessageEffects />

@@ -27,11 +27,6 @@ export const browserFileSystem: FileSystem = {
   readBytes: async (path) => new Uint8Array(await (await readBlob(path)).arrayBuffer()),
   writeBytes: (path, bytes) => writeBlob(path, new Blob([bytes.slice()])),
   writeText: (path, text) => writeBlob(path, new Blob([text])),
-  async importFile(temporaryUri, path) {
-    const response = await fetch(temporaryUri);
-    await writeBlob(path, new Blob([await response.arrayBuffer()]));
-    URL.revokeObjectURL(temporaryUri);
-  },
   async moveFile(sourcePath, targetPath) {
     await browserFileSystem.writeBytes(targetPath, await browserFileSystem.readBytes(sourcePath));
     await del(sourcePath, fileStore);
@@ -46,6 +41,6 @@ export const browserFileSystem: FileSystem = {
     await delMany([path, ...descendants.map((descendant) => `${path}/${descendant}`)], fileStore);
   },
   getUri: async (path) => URL.createObjectURL(await readBlob(path)),
-  // A browser's temporary files are object URLs, which `importFile` revokes.
+  // A browser's temporary files are object URLs, which the pickers revoke.
   clearTemporaryFiles: async () => undefined,
 };

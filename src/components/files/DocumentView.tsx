@@ -2,6 +2,7 @@ import type { FileMime } from '@bluewren/contract/files';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { clamp } from 'react-native-reanimated';
 import type { RenderFailure } from '../../device/file';
 import { useDevice } from '../../hooks/useServices';
 import { PAGE_GUTTER } from '../../theme/metrics';
@@ -18,7 +19,7 @@ interface DocumentViewProps {
 }
 
 const MAX_SCALE = 4;
-const SCALE_STEP = 0.75;
+const ZOOM_FACTOR = 2;
 
 /** Renders a PDF or an image above a bar with the page number and zoom buttons. */
 export function DocumentView({ uri, mime, label, onError }: DocumentViewProps): ReactElement {
@@ -27,6 +28,11 @@ export function DocumentView({ uri, mime, label, onError }: DocumentViewProps): 
   const palette = usePalette();
   const [scale, setScale] = useState(1);
   const [position, setPosition] = useState<{ pageNumber: number; pageCount: number }>();
+
+  function multiplyScale(factor: number): void {
+    setScale((currentScale) => clamp(currentScale * factor, 1, MAX_SCALE));
+  }
+
   return (
     <>
       <View style={[styles.fill, { backgroundColor: palette.neutralTint }]}>
@@ -41,7 +47,13 @@ export function DocumentView({ uri, mime, label, onError }: DocumentViewProps): 
             onError={onError}
           />
         ) : (
-          <ImageView uri={uri} label={label} scale={scale} onError={() => onError('unreadable')} />
+          <ImageView
+            uri={uri}
+            label={label}
+            scale={scale}
+            onZoom={multiplyScale}
+            onError={() => onError('unreadable')}
+          />
         )}
       </View>
       <View style={[styles.toolbar, { borderColor: palette.divider }]}>
@@ -53,14 +65,14 @@ export function DocumentView({ uri, mime, label, onError }: DocumentViewProps): 
           variant="tinted"
           label={t('files.zoomOut')}
           isDisabled={scale <= 1}
-          onPress={() => setScale(Math.max(scale - SCALE_STEP, 1))}
+          onPress={() => multiplyScale(1 / ZOOM_FACTOR)}
         />
         <IconButton
           icon="zoom-in"
           variant="tinted"
           label={t('files.zoomIn')}
           isDisabled={scale >= MAX_SCALE}
-          onPress={() => setScale(Math.min(scale + SCALE_STEP, MAX_SCALE))}
+          onPress={() => multiplyScale(ZOOM_FACTOR)}
         />
       </View>
     </>

@@ -6,8 +6,6 @@ import { deleteIfPresent, prepareTarget, resolvePath, toFileUri } from './privat
 
 const { fs } = BlobUtil;
 
-const FILE_SCHEME = 'file://';
-
 async function listEntries(absolutePath: string): Promise<string[]> {
   return (await fs.isDir(absolutePath)) ? fs.ls(absolutePath) : [];
 }
@@ -26,18 +24,6 @@ export const nativeFileSystem: FileSystem = {
 
   async writeText(path, text) {
     await fs.writeFile(await prepareTarget(path), text, 'utf8');
-  },
-
-  async importFile(temporaryUri, path) {
-    const targetPath = await prepareTarget(path);
-    if (!temporaryUri.startsWith(FILE_SCHEME)) {
-      // A `content://` URI names another app's file, which must not be deleted.
-      await fs.cp(temporaryUri, targetPath);
-      return;
-    }
-    const sourcePath = decodeURIComponent(temporaryUri.slice(FILE_SCHEME.length));
-    await fs.cp(sourcePath, targetPath);
-    await fs.unlink(sourcePath);
   },
 
   async moveFile(sourcePath, targetPath) {

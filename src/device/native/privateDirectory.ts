@@ -1,8 +1,8 @@
-import { Platform } from 'react-native';
 import BlobUtil from 'react-native-blob-util';
 
 const { fs } = BlobUtil;
 
+/** `AppDelegate.swift` and the Android manifest keep the documents directory out of backups. */
 export function resolvePath(path: string): string {
   return `${fs.dirs.DocumentDir}/private/${path}`;
 }
@@ -33,10 +33,6 @@ export async function deleteIfPresent(absolutePath: string): Promise<void> {
 export async function prepareTarget(path: string): Promise<string> {
   const absolutePath = resolvePath(path);
   await ensureDirectory(absolutePath.slice(0, absolutePath.lastIndexOf('/')));
-  // On Android the manifest disables backups for the whole app.
-  if (Platform.OS === 'ios') {
-    await BlobUtil.ios.excludeFromBackupKey(resolvePath(''));
-  }
   await deleteIfPresent(absolutePath);
   return absolutePath;
 }

@@ -1,6 +1,7 @@
+import type { Letter } from '@bluewren/contract/letters';
 import type { ScreenLoaders } from '../../navigation/types';
-import { filesScreens, type FilesRoutes } from '../files/routes';
+import { LetterScreen } from './LetterScreen';
 
-export type LettersRoutes = FilesRoutes;
+export type LettersRoutes = { Letter: { letter: Letter } };
 
-export const lettersScreens: ScreenLoaders<LettersRoutes> = filesScreens;
+export const lettersScreens: ScreenLoaders<LettersRoutes> = { Letter: () => LetterScreen };

@@ -1,3 +1,6 @@
 import type { ReceiptDescribers } from '../receipts/receiptDescriber';
+import { describeStatement } from './describeStatement';
 
-export const statementReceiptDescribers = {} as ReceiptDescribers<'statement'>;
+export const statementReceiptDescribers: ReceiptDescribers<'statement'> = {
+  statement: describeStatement,
+};

@@ -1,0 +1,60 @@
+import type { Letter } from '@bluewren/contract/letters';
+import { afterEach, expect, test, vi } from 'vitest';
+import { createUnreadLetters } from '../../../test/support/storedFileFixtures';
+import { startSuiteBackend } from '../../../test/support/suiteBackend';
+import { TEST_PIN } from '../../../test/support/testPin';
+import {
+  startServices,
+  startSignedInServices,
+  stopAllServices,
+} from '../../../test/support/testServices';
+import { ApiError } from '../api/ApiError';
+import { homeRecord } from '../records/homeRecord';
+import type { Account } from '../session/account';
+import { lettersRecord } from './lettersRecord';
+import { markLetterRead, sendReadMarks } from './readMarks';
+
+const backend = await startSuiteBackend();
+
+afterEach(stopAllServices);
+
+/** Reads the first of two letters while offline, then restarts the app online. */
+async function readOfflineAndRestart() {
+  const login = await backend.createFamily('empty', {
+    records: { letters: createUnreadLetters(2) },
+  });
+  const { account, device } = await startSignedInServices(backend.serverUrl, login);
+  const { data } = await lettersRecord.fetchLatest(account, { refresh: false });
+  vi.spyOn(account.api, 'sendRequest').mockRejectedValue(new ApiError('offline'));
+  await markLetterRead(account, data.items[0] as Letter);
+  stopAllServices();
+  const { session } = (await startServices(backend.serverUrl, device)).services;
+  await session.unlockWithPin(TEST_PIN);
+  return session.store.getState().account as Account;
+}
+
+test('a refresh does not undo a read that the server has not received', async () => {
+  const account = await readOfflineAndRestart();
+
+  const { data } = await lettersRecord.fetchLatest(account, { refresh: true });
+
+  expect(data.items.map(({ read }) => read)).toEqual([true, false]);
+});
+
+test('a read made offline reaches the server and updates Home', async () => {
+  const account = await readOfflineAndRestart();
+
+  await sendReadMarks(account);
+
+  expect(homeRecord.readSaved(account)?.data.unreadLetterCount).toBe(1);
+});
+
+test('sends each read mark once', async () => {
+  const account = await readOfflineAndRestart();
+  await sendReadMarks(account);
+  const sendRequest = vi.spyOn(account.api, 'sendRequest');
+
+  await sendReadMarks(account);
+
+  expect(sendRequest).not.toHaveBeenCalled();
+});
