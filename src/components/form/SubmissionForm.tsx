@@ -14,6 +14,7 @@ interface SubmissionFormProps<Fields extends FieldValues, Value>
   submission: Submission<Fields, Value>;
   /** The label of the first step's button. */
   reviewLabel: string;
+  isReviewDisabled?: boolean;
   /** True when leaving would lose input that is held outside the form's fields. */
   hasExtraInput?: boolean;
 }
@@ -25,6 +26,7 @@ export function SubmissionForm<Fields extends FieldValues, Value>({
   subtitle,
   record,
   reviewLabel,
+  isReviewDisabled,
   hasExtraInput,
   children,
   ...reviewOptions
@@ -42,7 +44,13 @@ export function SubmissionForm<Fields extends FieldValues, Value>({
           title={title}
           subtitle={subtitle}
           record={record}
-          footer={<ConnectedButton label={reviewLabel} onPress={openReview} />}
+          footer={
+            <ConnectedButton
+              label={reviewLabel}
+              isDisabled={isReviewDisabled}
+              onPress={openReview}
+            />
+          }
         >
           {children}
         </FieldsPage>
