@@ -48,23 +48,23 @@ export function PaymentsScreen({ navigation, route }: TabScreenProps<'Payments'>
   );
   const payments = useMemo(() => (history ? selectPayments(history, query) : []), [history, query]);
   const rows = useMemo(() => createHistoryRows(payments, today), [payments, today]);
-  const changeFilter = (filter: HistoryFilter): void =>
-    setFilters({ ...filters, [section]: filter });
+  const changeFilter = useCallback(
+    (filter: HistoryFilter): void => setFilters((current) => ({ ...current, [section]: filter })),
+    [section],
+  );
 
   useScrollToTop(listRef);
   useEffect(() => history?.startPreload(PRELOAD_DELAY_MS), [history]);
 
   const showPeriod = useCallback(
-    ({ firstPayment }: ChartBar): void => {
-      if (!firstPayment) {
+    ({ period, rowCount }: ChartBar): void => {
+      if (rowCount > 0) {
+        changeFilter({ ...query.filter, selectedPeriod: period });
+      } else {
         navigation.setParams({ section: 'upcoming' });
-        return;
       }
-      const index = rows.indexOf(firstPayment);
-      const startsMonth = rows[index - 1]?.kind === 'month';
-      void listRef.current?.scrollToIndex({ index: startsMonth ? index - 1 : index });
     },
-    [navigation, rows],
+    [changeFilter, navigation, query],
   );
 
   return (

@@ -1,6 +1,11 @@
 import type { DateRange } from '@bluewren/contract/dates';
+import {
+  formatFinancialYear,
+  getFinancialYear,
+  getFinancialYearRange,
+} from '@bluewren/contract/financialYears';
 import { formatMoney } from '@bluewren/contract/money';
-import type { Payment } from '@bluewren/contract/payments';
+import { getCalendarMonth, getMonthRange, type Payment } from '@bluewren/contract/payments';
 import type { TFunction } from 'i18next';
 import type { DateFormatter, DateStyle } from '../../i18n/dateFormatter';
 import type { DisplayStatus } from '../../services/payments/paymentStatus';
@@ -33,4 +38,16 @@ export function formatDateRange(
   return from === to
     ? formatDate(from, style)
     : t('payments.dateRange', { from: formatDate(from, style), to: formatDate(to, style) });
+}
+
+/** The name of `range` if it is exactly one month or one financial year. */
+export function findRangeName({ formatDate }: DateFormatter, range: DateRange): string | undefined {
+  const equalsRange = ({ from, to }: DateRange): boolean => from === range.from && to === range.to;
+  if (equalsRange(getMonthRange(getCalendarMonth(range.from)))) {
+    return formatDate(range.from, 'monthYear');
+  }
+  const financialYear = getFinancialYear(range.from);
+  return equalsRange(getFinancialYearRange(financialYear))
+    ? formatFinancialYear(financialYear)
+    : undefined;
 }

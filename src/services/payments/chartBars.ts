@@ -9,8 +9,7 @@ export interface ChartBar extends CashFlow {
   period: ChartPeriod;
   /** In the Past section, the amount still to come in the period. It is in no total. */
   upcomingCents: number;
-  /** The period's first row in list order. */
-  firstPayment?: Payment;
+  rowCount: number;
 }
 
 function getRangeOfMonth(date: CalendarDate): DateRange {
@@ -53,7 +52,7 @@ export function createChartBars(
       ...sumCashFlow(periodPayments, query.today),
       period,
       upcomingCents: getNetCents(sumCashFlow(filterByRange(upcomingPayments, period), query.today)),
-      firstPayment: periodPayments[0],
+      rowCount: periodPayments.length,
     };
   });
 }

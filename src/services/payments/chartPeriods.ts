@@ -14,6 +14,8 @@ export interface ChartPeriod extends DateRange {
 
 const WEEK_DAYS = 7;
 const MAX_WEEKLY_RANGE_DAYS = 31;
+// The label of a quarter has no year, so longer ranges use financial years.
+const MAX_QUARTER_COUNT = 5;
 const YEAR_MONTHS = 12;
 const JULY = 7;
 
@@ -71,7 +73,7 @@ export function splitIntoPeriods(range: DateRange, maxCount: number): ChartPerio
   if (countPeriods(range, 1) <= maxCount) {
     return addUnit('month', splitByMonths(range, 1));
   }
-  if (countPeriods(range, 3) <= maxCount) {
+  if (countPeriods(range, 3) <= MAX_QUARTER_COUNT) {
     return addUnit('quarter', splitByMonths(range, 3));
   }
   let periodMonths = YEAR_MONTHS;

@@ -36,6 +36,8 @@ export interface HistoryFilter extends DateRange {
   types: string[];
   statuses: DisplayStatus[];
   searchText: string;
+  /** The period of a tapped chart bar, which narrows the preset until it is removed. */
+  selectedPeriod?: DateRange;
 }
 
 export type FilterOptions = Pick<HistoryFilter, 'types' | 'statuses'>;
@@ -53,6 +55,7 @@ export const historyFilterSchema: Joi.ObjectSchema<HistoryFilter> = Joi.object({
   types: Joi.array(),
   statuses: Joi.array(),
   searchText: searchTextSchema,
+  selectedPeriod: Joi.any().strip(),
 });
 
 export const EMPTY_FILTER: HistoryFilter = {
@@ -79,6 +82,9 @@ export function getDefaultFilter(section: HistorySection, today: CalendarDate): 
 
 /** The dates that `filter` includes; undefined for all dates. */
 export function getFilterRange(filter: HistoryFilter, today: CalendarDate): DateRange | undefined {
+  if (filter.selectedPeriod) {
+    return filter.selectedPeriod;
+  }
   switch (filter.preset) {
     case 'lastThreeMonths':
       return { from: addMonths(today, -3), to: today };

@@ -1,3 +1,4 @@
+import { countDaysBetween, type CalendarDate, type DateRange } from '@bluewren/contract/dates';
 import { DEBT_REPAYMENT_CATEGORY, type Payment } from '@bluewren/contract/payments';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
@@ -7,6 +8,7 @@ import { Card } from '../../../components/Card';
 import { DetailRow } from '../../../components/DetailRow';
 import { useDateFormatter } from '../../../hooks/useDateFormatter';
 import { useToday } from '../../../hooks/useToday';
+import type { DateStyle } from '../../../i18n/dateFormatter';
 import { findPaymentChange } from '../../../services/payments/paymentChange';
 import type { PaymentHistory } from '../../../services/payments/PaymentHistory';
 import { getDisplayStatus } from '../../../services/payments/paymentStatus';
@@ -21,6 +23,15 @@ interface PaymentDetailsProps {
   payment: Payment;
 }
 
+const HALF_YEAR_DAYS = 182;
+
+/** Omits the years of a period that is close enough to the payment date to imply them. */
+function getPeriodStyle({ from, to }: DateRange, paymentDate: CalendarDate): DateStyle {
+  const isNear = (date: CalendarDate): boolean =>
+    Math.abs(countDaysBetween(date, paymentDate)) < HALF_YEAR_DAYS;
+  return isNear(from) && isNear(to) ? 'shortDayMonth' : 'medium';
+}
+
 export function PaymentDetails({ history, payment }: PaymentDetailsProps): ReactElement {
   const { t } = useTranslation();
   const dateFormatter = useDateFormatter();
@@ -33,7 +44,7 @@ export function PaymentDetails({ history, payment }: PaymentDetailsProps): React
     { label: t('paymentDetail.description'), value: description },
     {
       label: t('paymentDetail.period'),
-      value: period && formatDateRange(t, dateFormatter, period),
+      value: period && formatDateRange(t, dateFormatter, period, getPeriodStyle(period, date)),
     },
     {
       label: t(isPayable ? 'paymentDetail.paidInto' : 'paymentDetail.account'),

@@ -9,7 +9,7 @@ import {
   type HistoryFilter,
   type HistoryQuery,
 } from '../../../services/payments/historyFilter';
-import { formatDateRange } from '../paymentText';
+import { findRangeName, formatDateRange } from '../paymentText';
 
 interface ActiveFiltersProps {
   query: HistoryQuery;
@@ -27,7 +27,7 @@ export function ActiveFilters({ query, onChangeFilter }: ActiveFiltersProps): Re
   const { t } = useTranslation();
   const dateFormatter = useDateFormatter();
   const { filter } = query;
-  const { types, statuses, searchText } = filter;
+  const { types, statuses, searchText, selectedPeriod } = filter;
   const defaultFilter = getDefaultFilter(query.section, query.today);
   const activeFilters: ActiveFilter[] = [
     ...types.map((type) => ({
@@ -39,6 +39,12 @@ export function ActiveFilters({ query, onChangeFilter }: ActiveFiltersProps): Re
       removal: { statuses: statuses.filter((other) => other !== status) },
     })),
   ];
+  if (selectedPeriod) {
+    const label =
+      findRangeName(dateFormatter, selectedPeriod) ??
+      formatDateRange(t, dateFormatter, selectedPeriod);
+    activeFilters.unshift({ label, removal: { selectedPeriod: undefined } });
+  }
   if (filter.preset === 'custom') {
     const label = formatDateRange(t, dateFormatter, filter);
     activeFilters.unshift({ label, removal: { preset: defaultFilter.preset } });
@@ -64,7 +70,7 @@ export function ActiveFilters({ query, onChangeFilter }: ActiveFiltersProps): Re
       {activeFilters.length > 1 && (
         <Button
           variant="text"
-          label={t('paymentFilter.clear')}
+          label={t('paymentFilter.clearAll')}
           onPress={() => onChangeFilter(defaultFilter)}
         />
       )}

@@ -12,6 +12,7 @@ interface ChipGroupProps<Value> {
   onPress(value: Value): void;
 }
 
+/** Renders nothing when there is no choice to make. */
 export function ChipGroup<Value extends string>({
   title,
   role,
@@ -20,7 +21,7 @@ export function ChipGroup<Value extends string>({
   getLabel,
   onPress,
 }: ChipGroupProps<Value>): ReactElement | null {
-  if (values.length === 0) {
+  if (values.length <= 1 && checkedValues.length === 0) {
     return null;
   }
   return (

@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
 import { Controller, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { DateField } from '../../../components/fields/DateField';
+import { FieldError } from '../../../components/fields/FieldError';
 import { FieldFrame } from '../../../components/fields/FieldFrame';
 import { SearchField } from '../../../components/fields/SearchField';
 import { useValidatedForm } from '../../../hooks/useValidatedForm';
@@ -15,6 +16,7 @@ import {
   type HistoryFilter,
   type HistoryQuery,
 } from '../../../services/payments/historyFilter';
+import { SECTION_GAP } from '../../../theme/metrics';
 import { ChipGroup } from './ChipGroup';
 
 interface FilterFormProps {
@@ -24,6 +26,8 @@ interface FilterFormProps {
 }
 
 const DATE_FIELD_NAMES = ['from', 'to'] as const;
+/** Keeps the search field, at the top of the sheet, above the keyboard. */
+const MIN_WINDOW_HEIGHT_FRACTION = 0.62;
 
 function toggleValue<Value>(values: Value[], value: Value): Value[] {
   return values.includes(value) ? values.filter((other) => other !== value) : [...values, value];
@@ -31,14 +35,20 @@ function toggleValue<Value>(values: Value[], value: Value): Value[] {
 
 export function FilterForm({ query, options, onApply }: FilterFormProps): ReactElement {
   const { t } = useTranslation();
-  const { control, setValue, handleSubmit } = useValidatedForm<HistoryFilter, HistoryFilter>({
+  const { control, formState, setValue, handleSubmit } = useValidatedForm<
+    HistoryFilter,
+    HistoryFilter
+  >({
     schema: historyFilterSchema,
     defaultValues: query.filter,
   });
   const [preset, types, statuses] = useWatch({ control, name: ['preset', 'types', 'statuses'] });
+  const minHeight = useWindowDimensions().height * MIN_WINDOW_HEIGHT_FRACTION;
+  const hasDateError =
+    preset === 'custom' && DATE_FIELD_NAMES.some((name) => formState.errors[name]);
   const submitForm = (): Promise<void> => handleSubmit((filter) => onApply(filter))();
   return (
-    <>
+    <View style={[styles.form, { minHeight }]}>
       <Controller
         control={control}
         name="searchText"
@@ -97,7 +107,8 @@ export function FilterForm({ query, options, onApply }: FilterFormProps): ReactE
         getLabel={(status) => t(`payments.status.${status}`)}
         onPress={(status) => setValue('statuses', toggleValue(statuses, status))}
       />
-      <View>
+      <View style={styles.actions}>
+        {hasDateError && <FieldError message={t('paymentFilter.checkDates')} />}
         <Button label={t('paymentFilter.apply')} onPress={submitForm} />
         <Button
           variant="text"
@@ -105,6 +116,11 @@ export function FilterForm({ query, options, onApply }: FilterFormProps): ReactE
           onPress={() => onApply(getDefaultFilter(query.section, query.today))}
         />
       </View>
-    </>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  form: { gap: SECTION_GAP },
+  actions: { marginTop: 'auto', gap: 6 },
+});

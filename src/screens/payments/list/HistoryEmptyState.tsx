@@ -31,7 +31,7 @@ export function HistoryEmptyState({
 }: HistoryEmptyStateProps): ReactElement {
   const { t } = useTranslation();
   const widerFilters: { cause: 'dates' | 'filters'; filter: HistoryFilter }[] = [
-    { cause: 'dates', filter: { ...query.filter, preset: 'all' } },
+    { cause: 'dates', filter: { ...query.filter, preset: 'all', selectedPeriod: undefined } },
     { cause: 'filters', filter: EMPTY_FILTER },
   ];
   const suggestion = widerFilters.find(

@@ -30,7 +30,7 @@ export function PaymentChart({ bars, width, onSelectBar }: PaymentChartProps): R
       -bar.outgoingCents,
     ]),
   );
-  const hasIncoming = bars.some((bar) => bar.incomingCents > 0);
+  const hasIncoming = bars.some((bar) => bar.incomingCents > 0 || bar.upcomingCents > 0);
   const labels = bars.map((bar) => getAxisLabel(dateFormatter, bar.period));
   const labelWidth =
     Math.max(...labels.map((label) => label.length)) * LABEL_CHARACTER_WIDTH + LABEL_GAP;
@@ -47,12 +47,12 @@ export function PaymentChart({ bars, width, onSelectBar }: PaymentChartProps): R
         <Touchable
           key={bar.period.from}
           aria-label={describeBar(t, dateFormatter, bar)}
-          disabled={!bar.firstPayment && bar.upcomingCents === 0}
+          disabled={bar.rowCount === 0 && bar.upcomingCents === 0}
           onPress={() => onSelectBar(bar)}
           style={styles.bar}
         >
           <View style={styles.plot}>
-            {(bar.incomingCents > 0 || bar.upcomingCents > 0) && (
+            {hasIncoming && (
               <View style={styles.column}>
                 {renderSegment(bar.upcomingCents, {
                   backgroundColor: palette.brandTint,
@@ -101,5 +101,12 @@ const styles = StyleSheet.create({
   },
   column: { flex: 1, gap: 2 },
   segment: { borderRadius: 6 },
-  baseline: { flex: 1, height: MIN_SEGMENT_HEIGHT, borderRadius: MIN_SEGMENT_HEIGHT },
+  baseline: {
+    position: 'absolute',
+    start: 0,
+    end: 0,
+    bottom: 0,
+    height: MIN_SEGMENT_HEIGHT,
+    borderRadius: MIN_SEGMENT_HEIGHT,
+  },
 });

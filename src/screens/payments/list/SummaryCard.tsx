@@ -1,5 +1,6 @@
 import { formatMoney } from '@bluewren/contract/money';
 import type { Payment } from '@bluewren/contract/payments';
+import { useIsFocused } from '@react-navigation/native';
 import { memo, type ComponentType, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
@@ -8,6 +9,7 @@ import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { useDateFormatter } from '../../../hooks/useDateFormatter';
+import { useSessionState } from '../../../hooks/useSessionState';
 import { createChartBars, type ChartBar } from '../../../services/payments/chartBars';
 import type { HistoryQuery } from '../../../services/payments/historyFilter';
 import { getNetCents, sumCashFlow } from '../../../services/payments/historyRows';
@@ -58,7 +60,9 @@ export const SummaryCard: ComponentType<SummaryCardProps> = memo(function Summar
   const { incomingCents, outgoingCents } = cashFlow;
   const label = describeTotal(t, useDateFormatter(), query);
   const total = formatMoney(getNetCents(cashFlow));
-  useAnnouncement(`${label}, ${total}`);
+  const isUnlocked = useSessionState().status === 'unlocked';
+  // The screen stays mounted behind other screens and the PIN, where it must not speak an amount.
+  useAnnouncement(useIsFocused() && isUnlocked ? `${label}, ${total}` : undefined);
   return (
     <Card style={styles.card}>
       <View accessible role="heading" aria-label={`${label}, ${total}`} style={styles.row}>

@@ -1,13 +1,11 @@
-import { formatFinancialYear, getFinancialYear } from '@bluewren/contract/financialYears';
 import { formatMoney } from '@bluewren/contract/money';
-import { getCalendarMonth, getMonthRange } from '@bluewren/contract/payments';
 import type { TFunction } from 'i18next';
 import type { DateFormatter } from '../../../i18n/dateFormatter';
 import type { ChartBar } from '../../../services/payments/chartBars';
 import type { ChartPeriod } from '../../../services/payments/chartPeriods';
 import { getFilterRange, type HistoryQuery } from '../../../services/payments/historyFilter';
 import { getNetCents } from '../../../services/payments/historyRows';
-import { formatDateRange } from '../paymentText';
+import { findRangeName, formatDateRange } from '../paymentText';
 
 export function getAxisLabel({ formatDate }: DateFormatter, period: ChartPeriod): string {
   const { from, to } = period;
@@ -26,11 +24,8 @@ export function getAxisLabel({ formatDate }: DateFormatter, period: ChartPeriod)
 /** The figures of `bar`, for screen readers. */
 export function describeBar(t: TFunction, dateFormatter: DateFormatter, bar: ChartBar): string {
   const { period, incomingCents, outgoingCents, upcomingCents } = bar;
-  const monthRange = getMonthRange(getCalendarMonth(period.from));
   const parts = [
-    period.from === monthRange.from && period.to === monthRange.to
-      ? dateFormatter.formatDate(period.from, 'monthYear')
-      : formatDateRange(t, dateFormatter, period, 'long'),
+    findRangeName(dateFormatter, period) ?? formatDateRange(t, dateFormatter, period, 'long'),
     formatMoney(getNetCents(bar)),
   ];
   if (incomingCents !== 0 && outgoingCents !== 0) {
@@ -56,13 +51,13 @@ export function describeTotal(
   if (!range) {
     return t(`payments.total.all.${section}`);
   }
-  if (filter.preset === 'custom') {
-    return t('payments.total.custom', { subject });
+  const isOpenEnded = filter.preset === 'lastThreeMonths' || filter.preset === 'thisFinancialYear';
+  if (isOpenEnded && !filter.selectedPeriod) {
+    const date = dateFormatter.formatDate(range.from, 'dayMonth');
+    return t('payments.total.since', { subject, date });
   }
-  if (filter.preset === 'lastFinancialYear') {
-    const year = formatFinancialYear(getFinancialYear(range.from));
-    return t('payments.total.inYear', { subject, year });
-  }
-  const date = dateFormatter.formatDate(range.from, 'dayMonth');
-  return t('payments.total.since', { subject, date });
+  const period = findRangeName(dateFormatter, range);
+  return period === undefined
+    ? t('payments.total.custom', { subject })
+    : t('payments.total.inPeriod', { subject, period });
 }
