@@ -1,3 +1,4 @@
+import { getFinancialYear } from '@bluewren/contract/financialYears';
 import { formatMoney } from '@bluewren/contract/money';
 import type { TFunction } from 'i18next';
 import type { DateFormatter } from '../../../i18n/dateFormatter';
