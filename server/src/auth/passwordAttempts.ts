@@ -10,7 +10,7 @@ type DigestColumn = 'crn_digest' | 'address_digest';
 const ATTEMPT_WINDOW_MS = 15 * 60_000;
 
 // The address limit is loose because mobile carriers put many customers behind one address.
-export const attemptLimits: Record<DigestColumn, number> = { crn_digest: 10, address_digest: 200 };
+const attemptLimits: Record<DigestColumn, number> = { crn_digest: 10, address_digest: 200 };
 
 /** Reduces an IPv6 address to its /64 prefix, all of which belongs to one subscriber. */
 function toSubscriberAddress(clientAddress: string): string {

@@ -10,7 +10,7 @@ const getBiometricSwitch = () => screen.getByLabelText('Fingerprint or face unlo
 
 async function pressButton(name: string | RegExp) {
   const button = await screen.findByRole('button', { name });
-  await act(async () => fireEvent.press(button));
+  await act(async () => void fireEvent.press(button));
 }
 
 async function openSecurity() {
@@ -56,6 +56,14 @@ test('leaves the app, not the hidden screen, on Android’s back button while lo
 
   expect(handleBackPress()).toBe(true);
   expect(exitSpy).toHaveBeenCalled();
+});
+
+test('locks when the interface unmounts while the process lives on', async () => {
+  const { services } = await renderFeature('settings', 'empty');
+
+  screen.unmount();
+
+  expect(services.session.store.getState().status).toBe('locked');
 });
 
 test('declines a PIN confirmation that is cancelled', async () => {

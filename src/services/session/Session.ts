@@ -56,11 +56,7 @@ export class Session {
     this.registrationLockout = new RegistrationLockout(deviceStore, device.clock);
     this.revocations = new RevocationQueue(deviceStore, http, device.network);
     this.storage = new SessionStorage(dependencies, this.revocations);
-    this.unsubscribeLifecycle = watchBackgroundTimeout(device, () => {
-      this.lockApp();
-      // Otherwise whoever next picks the phone up could choose the PIN.
-      void this.cancelRegistration();
-    });
+    this.unsubscribeLifecycle = watchBackgroundTimeout(device, () => this.lockApp());
   }
 
   /** Restores the saved sign-in, locked. After `keychainUnavailable`, a further call retries. */
@@ -148,9 +144,12 @@ export class Session {
     return this.signIn.biometricUnlock;
   }
 
+  /** Before a PIN exists it cancels the registration, so that nobody else can choose the PIN. */
   lockApp(): void {
     if (this.signIn) {
       this.store.setState({ status: 'locked' });
+    } else {
+      void this.cancelRegistration();
     }
   }
 

@@ -88,5 +88,5 @@ export function PinEntry({
 
 const styles = StyleSheet.create({
   // Fits two lines, so that an error does not move the keys.
-  errorSlot: { minHeight: 52, paddingVertical: 6, justifyContent: 'center' },
+  errorSlot: { minHeight: 60, paddingVertical: 10, justifyContent: 'center' },
 });

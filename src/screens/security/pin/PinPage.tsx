@@ -1,13 +1,18 @@
 import type { PropsWithChildren, ReactElement } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { Logo } from '../../../components/Logo';
+import { useTextLayout } from '../../../hooks/useTextLayout';
 import { PAGE_GUTTER } from '../../../theme/metrics';
 import { usePalette } from '../../../theme/theme';
+
+/** In a shorter window, relative to the text size, the logo would push the keypad off screen. */
+const MIN_HEIGHT_WITH_LOGO = 620;
 
 /** An opaque page with the logo and no header, for use outside a navigator. */
 export function PinPage({ children }: PropsWithChildren): ReactElement {
   const backgroundColor = usePalette().page;
+  const hasLogo = useWindowDimensions().height / useTextLayout().fontScale >= MIN_HEIGHT_WITH_LOGO;
   return (
     <SafeAreaView style={[styles.page, { backgroundColor }]}>
       <ScrollView
@@ -15,9 +20,7 @@ export function PinPage({ children }: PropsWithChildren): ReactElement {
         keyboardShouldPersistTaps="always"
         contentContainerStyle={styles.content}
       >
-        <View style={styles.logo}>
-          <Logo size={64} />
-        </View>
+        <View style={styles.logo}>{hasLogo && <Logo size={64} />}</View>
         <View style={styles.body}>{children}</View>
       </ScrollView>
     </SafeAreaView>
