@@ -14,7 +14,7 @@ export interface RowContentProps {
   trailing?: ReactNode;
 }
 
-/** Icon, title, subtitle and trailing element of a row. With large text, the icon yields its space. */
+/** Icon, title, subtitle and trailing element of a row. Large text gets the full width, below the others. */
 export function RowContent({
   title,
   subtitle,
@@ -23,23 +23,30 @@ export function RowContent({
   trailing,
 }: RowContentProps): ReactElement {
   const { isStacked } = useTextLayout();
+  const text = (
+    <View>
+      <AppText weight="semibold">{title}</AppText>
+      {subtitle !== undefined && (
+        <AppText variant="label" color="mutedText">
+          {subtitle}
+        </AppText>
+      )}
+    </View>
+  );
   return (
-    <View style={styles.row}>
-      {icon && !isStacked && <IconCircle icon={icon} tone={tone} />}
-      <View style={styles.text}>
-        <AppText weight="semibold">{title}</AppText>
-        {subtitle !== undefined && (
-          <AppText variant="label" color="mutedText">
-            {subtitle}
-          </AppText>
-        )}
+    <View style={styles.content}>
+      <View style={styles.row}>
+        {icon && <IconCircle icon={icon} tone={tone} />}
+        <View style={styles.fill}>{!isStacked && text}</View>
+        {trailing}
       </View>
-      {trailing}
+      {isStacked && text}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { minHeight: 40, flexDirection: 'row', alignItems: 'center', gap: 12 },
-  text: { flex: 1 },
+  content: { minHeight: 40, justifyContent: 'center', gap: 4 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: 12 },
+  fill: { flex: 1 },
 });

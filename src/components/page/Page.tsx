@@ -23,6 +23,8 @@ export function Page({
     <PageFrame {...frameProps}>
       <ScrollView
         ref={scrollRef}
+        // Lets a hardware keyboard scroll a page that has no control.
+        tabIndex={0}
         keyboardShouldPersistTaps="handled"
         refreshControl={refreshControl}
         contentContainerStyle={styles.content}
