@@ -1,6 +1,15 @@
 import { randomUUID } from 'node:crypto';
 import type { BackendClient, JsonClient } from './backendClient';
 
+/** A seed for the family record `managedAccount`, with funds for many transfers. */
+export const fundedManagedAccount = {
+  balanceCents: 1_000_000,
+  cardBalanceCents: 0,
+  managedPercent: 50,
+  cardNumberLast4: '7306',
+  cardStatus: 'active',
+};
+
 /** Posts a submission, with a new Idempotency-Key unless one is given. */
 export function postSubmission(
   api: JsonClient,

@@ -25,11 +25,31 @@ function readSaved(account: Account): SavedRecord<ReceiptList> | undefined {
   return { ...freshness, data: { items: [...unlistedReceipts, ...listedReceipts] } };
 }
 
+/** True when a reference has arrived late, or the agency has changed a status. */
+function hasAgencyUpdate(knownReceipts: Receipt[], latestReceipts: Receipt[]): boolean {
+  const knownStatuses = new Map(knownReceipts.map(({ id, status }) => [id, status]));
+  return latestReceipts.some(
+    ({ id, status, reference }) => reference !== null && knownStatuses.get(id) !== status,
+  );
+}
+
+/** Revalidates the records that are on screen now, and the others when they are next shown. */
+function invalidateOtherRecords({ queryClient }: Account): void {
+  const [recordScope, receiptsKey] = getRecordQueryKey(serverRecord);
+  void queryClient.invalidateQueries({
+    predicate: ({ queryKey: [scope, key] }) => scope === recordScope && key !== receiptsKey,
+  });
+}
+
 export const receiptsRecord: RecordDefinition<ReceiptList> = {
   key: serverRecord.key,
   readSaved,
   async fetchLatest(account, options) {
+    const knownReceipts = readSaved(account)?.data.items;
     const latest = await serverRecord.fetchLatest(account, options);
+    if (knownReceipts && hasAgencyUpdate(knownReceipts, latest.data.items)) {
+      invalidateOtherRecords(account);
+    }
     const unlistedReceipts = readUnlistedReceipts(account, latest.data.items);
     account.store.writeValue(UNLISTED_RECEIPTS_KEY, unlistedReceipts);
     return { ...latest, data: { items: [...unlistedReceipts, ...latest.data.items] } };
