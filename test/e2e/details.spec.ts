@@ -73,7 +73,7 @@ test('a first address shows in My details once sent', async ({ page, phone }) =>
 
 test('a new rent shows in My details once sent', async ({ page, phone }) => {
   await phone.signInNewFamily();
-  await openForm(phone, 'Update accommodation');
+  await openForm(phone, 'Update housing and rent');
   await phone.getField('Rent or board each fortnight').fill('1,200.5');
   await checkScreen(page, 'details-accommodation');
 

@@ -11,9 +11,13 @@ const blockedAccount = {
   cardStatus: 'blocked',
 };
 
-async function reviewTransfer(phone: PhoneDriver, direction: string, typedAmount: string) {
+async function openTransfer(phone: PhoneDriver) {
   await phone.pressButton('Payment card');
   await phone.pressButton('Transfer');
+}
+
+async function reviewTransfer(phone: PhoneDriver, direction: string, typedAmount: string) {
+  await openTransfer(phone);
   await phone.page.getByRole('radio', { name: direction }).click();
   await phone.getField('Amount').fill(typedAmount);
   await phone.pressButton('Review transfer');
@@ -65,7 +69,7 @@ test('a wrong PIN sends no transfer', async ({ phone, backend }) => {
   expect(await listAgencySubmissions(backend, crn)).toEqual([]);
 });
 
-test('"Try again" after a lost response transfers once', async ({ page, phone, backend }) => {
+test('"Try again" after a restart transfers once', async ({ page, phone, backend }) => {
   const { crn } = await phone.signInNewFamily('managed');
   await reviewTransfer(phone, 'To card', '10');
   await backend.setFault(crn, 'lose-answer');
@@ -74,12 +78,29 @@ test('"Try again" after a lost response transfers once', async ({ page, phone, b
   await phone.getButton('Try again').waitFor();
   await checkScreen(page, 'transfer-outcome-unknown');
   await backend.setFault(crn, 'none');
+  await phone.restartAndUnlock();
+  await openTransfer(phone);
 
   await phone.pressButton('Try again');
   await phone.enterPin();
 
   await expect(phone.getHeading('Transfer sent')).toBeVisible();
   expect(await listAgencySubmissions(backend, crn)).toHaveLength(1);
+});
+
+test('the agency’s refusal refreshes a stale balance', async ({ phone, backend }) => {
+  const { crn } = await phone.signInNewFamily('managed');
+  await reviewTransfer(phone, 'From card', '100');
+  await backend.agencyApi.put(`/control/families/${crn}/managed-account`, {
+    cardBalanceCents: 500,
+  });
+
+  await phone.pressButton('Transfer now');
+  await phone.enterPin();
+  await phone.getText('Your balance is too low for this transfer.').waitFor();
+  await phone.pressButton('Close');
+
+  await expect(phone.getText('$5.00 on your card')).toBeVisible();
 });
 
 test('a blocked card says what to do', async ({ page, phone }) => {

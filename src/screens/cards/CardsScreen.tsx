@@ -1,12 +1,15 @@
-import type { ReactElement } from 'react';
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Page } from '../../components/page/Page';
 import { RecordPlaceholder } from '../../components/states/RecordPlaceholder';
 import { UnderlineTabs } from '../../components/UnderlineTabs';
+import { useAccount } from '../../hooks/useAccount';
 import { useRecord } from '../../hooks/useRecord';
 import type { TabScreenProps } from '../../navigation/types';
 import { concessionCardsRecord } from '../../services/cards/concessionCardsRecord';
 import { managedAccountRecord } from '../../services/managedAccount/managedAccountRecord';
+import { prefetchRecord } from '../../services/records/recordQueries';
 import { PaymentCardSection } from '../managedAccount/PaymentCardSection';
 import { ConcessionWallet } from './ConcessionWallet';
 
@@ -14,10 +17,13 @@ const SECTIONS = ['concession', 'paymentCard'] as const;
 
 export function CardsScreen({ navigation, route }: TabScreenProps<'Cards'>): ReactElement {
   const { t } = useTranslation();
+  const account = useAccount();
   const section = route.params?.section ?? 'concession';
   const cards = useRecord(concessionCardsRecord);
   const incomeManagement = useRecord(managedAccountRecord);
   const record = section === 'concession' ? cards : incomeManagement;
+  // A tab stays mounted, and the card balance changes with each purchase.
+  useFocusEffect(useCallback(() => void prefetchRecord(account, managedAccountRecord), [account]));
   return (
     <Page record={record} title={t('tabs.Cards')}>
       <UnderlineTabs

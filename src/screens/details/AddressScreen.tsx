@@ -1,6 +1,7 @@
 import { addressSchema, STATE_CODES, type Address } from '@bluewren/contract/details/address';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
 import { FormTextField } from '../../components/fields/FormTextField';
 import { FormSelectField } from '../../components/form/FormSelectField';
 import { useSubmissionForm } from '../../components/form/useSubmissionForm';
@@ -39,7 +40,7 @@ export function AddressScreen(): ReactElement {
         control={control}
         name="suburb"
         label={t('details.address.suburb')}
-        autoComplete="postal-address-locality"
+        autoComplete={Platform.select({ android: 'postal-address-locality' })}
         textContentType="addressCity"
         autoCapitalize="words"
         autoCorrect={false}

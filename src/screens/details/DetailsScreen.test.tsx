@@ -7,7 +7,7 @@ async function pressButton(name: string) {
 
 test.each([
   ['Update home address', 'Postcode', '0870'],
-  ['Update accommodation', 'Rent or board each fortnight', '560'],
+  ['Update housing and rent', 'Rent or board each fortnight', '560'],
   ['Update phone and email', 'Mobile number', '0491570157'],
   ['Update bank account', 'Account name', 'Linh Nguyễn'],
 ])('"%s" opens with the current %s', async (buttonName, fieldLabel, expectedValue) => {
@@ -21,7 +21,7 @@ test.each([
 test('a home owner is not asked for rent', async () => {
   await renderFeature('my-details', 'long', { payments: [] });
 
-  await pressButton('Update accommodation');
+  await pressButton('Update housing and rent');
 
   expect(await screen.findByText('Type of accommodation')).toBeOnTheScreen();
   expect(screen.queryByLabelText('Rent or board each fortnight')).toBeNull();

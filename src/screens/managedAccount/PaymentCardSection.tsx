@@ -43,6 +43,11 @@ export function PaymentCardSection({ account }: { account: ManagedAccount | null
           message={t('managedAccount.blocked.message')}
         />
       )}
+      <Button
+        icon="repeat"
+        label={t('transfer.title')}
+        onPress={() => navigation.navigate('Transfer')}
+      />
       <Card title={t('managedAccount.title')}>
         <DetailRow
           isTotal
@@ -61,11 +66,6 @@ export function PaymentCardSection({ account }: { account: ManagedAccount | null
           })}
         </AppText>
       </Card>
-      <Button
-        icon="repeat"
-        label={t('transfer.title')}
-        onPress={() => navigation.navigate('Transfer')}
-      />
       <NavigationRow
         icon="list"
         title={t('managedAccount.transactions')}

@@ -23,6 +23,7 @@ import { useRecord } from '../../hooks/useRecord';
 import { managedAccountRecord } from '../../services/managedAccount/managedAccountRecord';
 import { paymentHistoryRecord } from '../../services/payments/paymentHistoryRecord';
 import { TransferSheet } from './TransferSheet';
+import { useBalanceRefresh } from './useBalanceRefresh';
 
 function listDirectionOptions(t: TFunction, account: ManagedAccount | null): ChoiceOption[] {
   return TRANSFER_DIRECTIONS.map((direction) => ({
@@ -55,6 +56,7 @@ export function TransferScreen(): ReactElement {
   const { status } = submission.progress;
   const [reviewedTransfer, setReviewedTransfer] = useState(submission.attempt?.draft.value);
   const direction = useWatch({ control, name: 'direction' });
+  useBalanceRefresh(submission.progress);
 
   // The amount's limit depends on the direction.
   useEffect(() => {
@@ -65,6 +67,7 @@ export function TransferScreen(): ReactElement {
 
   const openSheet = handleSubmit((transfer) => {
     Keyboard.dismiss();
+    submission.dismissResult();
     setReviewedTransfer(transfer);
   });
 

@@ -28,12 +28,11 @@ export function TransferSheet({
   onClose,
 }: TransferSheetProps): ReactElement {
   const { t } = useTranslation();
-  // After a send, `account` may already include the transfer, or may have been shown to be stale.
+  // Once the transfer has been sent, `account` may already include it.
   const isUnsent = !submission.attempt && submission.progress.status === 'idle';
   const projectedAccount = account && isUnsent ? applyTransfer(account, transfer) : null;
   return (
     <Sheet title={t('transfer.confirmTitle')} onClose={onClose}>
-      <SubmissionNotice submission={submission} />
       <SummaryRows rows={describeTransfer(transfer, t).rows} />
       {projectedAccount && (
         <>
@@ -48,6 +47,7 @@ export function TransferSheet({
           />
         </>
       )}
+      <SubmissionNotice submission={submission} />
       <SubmitButton submission={submission} label={t('transfer.send')} onPress={onConfirm} />
     </Sheet>
   );
