@@ -32,7 +32,7 @@ test('reading one message lowers the unread count by one', async ({ page, phone 
 test('a long message with a link can be read whole', async ({ page, phone }) => {
   await phone.signInNewFamily('long', { payments: [] });
   await phone.pressButton(/^Messages/);
-  await phone.getText('Read the whole message').waitFor();
+  await phone.getText('Read the whole message').scrollIntoViewIfNeeded();
   await checkScreen(page, 'messages-long');
 
   await phone.pressButton(/^Read the whole message/);

@@ -30,4 +30,5 @@ test('an article that was never opened is readable offline after a restart', asy
   await phone.pressButton(/^How to spot a scam text/);
 
   await expect(phone.getHeading('Signs of a scam')).toBeVisible();
+  await checkScreen(page, 'news-article-offline');
 });

@@ -1,3 +1,5 @@
+import type { Page } from '@playwright/test';
+import { SAMPLE_PASSWORD, sampleFamilies } from '../../dev/agency/sampleFamilies';
 import { sendAgencyMessage } from '../support/agencyMessages';
 import { checkScreen } from './support/checkScreen';
 import { expect, test } from './support/fixtures';
@@ -8,6 +10,15 @@ const NOTIFICATION_NAME = /^You have a new message/;
 async function returnToForeground(phone: PhoneDriver) {
   await phone.sendControl('lifecycle', 'background');
   await phone.sendControl('lifecycle', 'active');
+}
+
+/** Reloads the preview wide enough for the dev menu, and returns the locked phone's frame. */
+async function openDevMenu(page: Page) {
+  await page.setViewportSize({ width: 1280, height: 900 });
+  await page.reload();
+  const phoneFrame = page.frameLocator('iframe');
+  await phoneFrame.getByRole('heading', { name: 'Enter your PIN' }).waitFor();
+  return phoneFrame;
 }
 
 test('acceptance 11: a push message linking to My details opens PIN login, then My details', async ({
@@ -121,4 +132,24 @@ test('Home offers notifications until the permission has been requested', async 
   await phone.pressButton('Notify me');
 
   await expect(phone.getButton('Notify me')).toBeHidden();
+});
+
+test('the dev menu sends a test push', async ({ page, phone }) => {
+  await phone.signInNewFamily('empty');
+  const phoneFrame = await openDevMenu(page);
+
+  await phone.pressButton('My details');
+
+  await expect(phoneFrame.getByRole('button', { name: NOTIFICATION_NAME })).toBeVisible();
+});
+
+test('the dev menu sends a reminder from the agency', async ({ page, phone }) => {
+  const { crn } = sampleFamilies.managed;
+  await phone.completeSetup({ crn, password: SAMPLE_PASSWORD, email: '' });
+  const phoneFrame = await openDevMenu(page);
+  await page.getByLabel('Message from the agency to').selectOption(crn);
+
+  await phone.pressButton('Send a reminder');
+
+  await expect(phoneFrame.getByRole('button', { name: NOTIFICATION_NAME })).toBeVisible();
 });

@@ -1,6 +1,7 @@
 import { createHmac, randomUUID } from 'node:crypto';
-import { expect, test } from 'vitest';
+import { expect, test, vi } from 'vitest';
 import { startSuiteBackend } from '../../../test/support/suiteBackend';
+import { RecordStore } from '../records/RecordStore';
 
 const backend = await startSuiteBackend();
 
@@ -57,6 +58,19 @@ test('applies an event once when it is delivered 5 times concurrently', async ()
   const responses = await Promise.all(Array.from({ length: 5 }, () => postEvent(event)));
 
   expect(responses.map((response) => response.status)).toEqual([204, 204, 204, 204, 204]);
+  expect(await countInvalidations(customerId)).toBe(1);
+});
+
+test('applies a redelivered event whose first delivery failed', async () => {
+  const { crn, customerId } = await backend.registerFamily('empty');
+  const event = createEvent(crn);
+  vi.spyOn(RecordStore.prototype, 'invalidateRecords').mockRejectedValueOnce(
+    new Error('Connection terminated'),
+  );
+  expect((await postEvent(event)).status).toBe(503);
+
+  await postEvent(event);
+
   expect(await countInvalidations(customerId)).toBe(1);
 });
 

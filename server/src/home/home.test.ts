@@ -1,4 +1,6 @@
+import { randomUUID } from 'node:crypto';
 import { addDays } from '@bluewren/contract/dates';
+import { getFinancialYear } from '@bluewren/contract/financialYears';
 import { afterEach, expect, test, vi } from 'vitest';
 import { getAgencyDate } from '../../../dev/agency/family';
 import { sendAgencyMessage } from '../../../test/support/agencyMessages';
@@ -26,9 +28,31 @@ test('counts the messages that are unread', async () => {
   const { id } = await sendAgencyMessage(backend, crn);
   await sendAgencyMessage(backend, crn);
 
-  await api.put(`/messages/${id}/read`);
+  await api.post(`/messages/${id}/read`);
 
   expect((await api.get('/home')).body.unreadMessageCount).toBe(1);
+});
+
+test('counts the letters that are unread', async () => {
+  const { api } = await backend.registerFamily('typical');
+  const letters: { read: boolean }[] = (await api.get('/letters')).body.items;
+
+  const { body } = await api.get('/home');
+
+  expect(body.unreadLetterCount).toBe(letters.filter(({ read }) => !read).length);
+});
+
+test('drops the income estimate reminder once an estimate is submitted', async () => {
+  const { api } = await backend.registerFamily('typical');
+  expect((await api.get('/home')).body.reminder.link).toBe('income-estimate');
+
+  await api.post(
+    '/income-estimates',
+    { financialYear: getFinancialYear(getAgencyDate()), customerAmount: 55000, partnerAmount: 0 },
+    { 'idempotency-key': randomUUID() },
+  );
+
+  expect((await api.get('/home')).body.reminder).toBeNull();
 });
 
 test('returns the reminder with the earliest due date', async () => {
@@ -61,19 +85,19 @@ test.each([
   expect((await api.get('/home')).body.reminder).toBeNull();
 });
 
-test.each([['messages', { unreadLetterCount: expect.any(Number), unreadMessageCount: null }]])(
-  'returns the next payment when only %s cannot be fetched',
-  async (resource, expectedCounts) => {
-    const login = await backend.createFamily('typical');
-    interceptResource(login.crn, resource, async () => new Response(null, { status: 503 }));
-    const { api } = await backend.registerDevice(login);
+test.each([
+  ['letters', { unreadLetterCount: null, unreadMessageCount: 2 }],
+  ['messages', { unreadLetterCount: expect.any(Number), unreadMessageCount: null }],
+])('returns the next payment when only %s cannot be fetched', async (resource, expectedCounts) => {
+  const login = await backend.createFamily('typical');
+  interceptResource(login.crn, resource, async () => new Response(null, { status: 503 }));
+  const { api } = await backend.registerDevice(login);
 
-    expect((await api.get('/home')).body).toMatchObject({
-      nextPayment: { amountCents: expect.any(Number) },
-      ...expectedCounts,
-    });
-  },
-);
+  expect((await api.get('/home')).body).toMatchObject({
+    nextPayment: { amountCents: expect.any(Number) },
+    ...expectedCounts,
+  });
+});
 
 test('returns the next payment while the request for messages is still pending', async () => {
   const login = await backend.createFamily('typical');

@@ -16,7 +16,7 @@ export const messagesFeature: ServerFeature = {
       readRecord: (customer, options) => readMessages(context, customer, options),
     });
 
-    app.put<{ Params: { id: string } }>(
+    app.post<{ Params: { id: string } }>(
       '/messages/:id/read',
       {
         schema: { summary: 'Mark a message as read', params: Joi.object({ id: messageIdSchema }) },

@@ -98,7 +98,7 @@ test('marks only the requested message as read, and keeps it read after a refres
   const first = await sendAgencyMessage(backend, crn);
   const second = await sendAgencyMessage(backend, crn);
 
-  await api.put(`/messages/${first.id}/read`);
+  await api.post(`/messages/${first.id}/read`);
 
   const { body } = await api.get('/messages?refresh=true');
   expect(body.items).toEqual([second, { ...first, read: true }]);
@@ -108,13 +108,13 @@ test('responds with 404 to marking another customer’s message', async () => {
   const [owner, other] = await Promise.all([registerWithCopy(), registerWithCopy()]);
   const { id } = await sendAgencyMessage(backend, owner.crn);
 
-  expect((await other.api.put(`/messages/${id}/read`)).status).toBe(404);
+  expect((await other.api.post(`/messages/${id}/read`)).status).toBe(404);
 });
 
 test('responds with 404 to marking a malformed id', async () => {
   const { api } = await registerWithCopy();
 
-  expect((await api.put('/messages/a%00b/read')).status).toBe(404);
+  expect((await api.post('/messages/a%00b/read')).status).toBe(404);
 });
 
 test.each(['typical', 'managed', 'long'] as const)(

@@ -75,7 +75,7 @@ test('omits messages that were sent before the phone signed in', async () => {
 test('omits a message that is already read', async () => {
   const { api, crn, pushToken } = await registerPhone();
   const { id } = await sendAgencyMessage(backend, crn);
-  await api.put(`/messages/${id}/read`);
+  await api.post(`/messages/${id}/read`);
 
   expect((await pollMessages(pushToken)).body.items).toEqual([]);
 });

@@ -4,12 +4,12 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Divider } from 'react-native-paper';
+import { ActionLabel } from '../../components/ActionLabel';
 import { AppText } from '../../components/AppText';
 import { Button } from '../../components/Button';
-import { Icon } from '../../components/Icon';
+import { IconCircle } from '../../components/IconCircle';
 import { ListCard } from '../../components/ListCard';
 import { Pill } from '../../components/Pill';
-import { RowContent } from '../../components/RowContent';
 import { Touchable } from '../../components/Touchable';
 import { useDateFormatter } from '../../hooks/useDateFormatter';
 import { useTextLayout } from '../../hooks/useTextLayout';
@@ -20,13 +20,23 @@ import { ReminderPill } from './ReminderPill';
 import { useFeatureLinkLabel } from './useFeatureLinkLabel';
 import { useMarkRead } from './useMessages';
 
-function ActionLabel({ label }: { label: string }): ReactElement {
+function MessageHeader({ message }: { message: Message }): ReactElement {
+  const { t } = useTranslation();
+  const { formatTimestamp } = useDateFormatter();
+  const { isStacked } = useTextLayout();
+  const icon = message.dueDate ? 'bell' : 'message-circle';
   return (
-    <View style={styles.action}>
-      <AppText variant="label" weight="semibold" color="brand" style={styles.actionText}>
-        {label}
-      </AppText>
-      <Icon name="chevron-right" size={16} color="brand" />
+    <View style={styles.header}>
+      {!isStacked && <IconCircle icon={icon} tone={message.read ? 'neutral' : 'brand'} />}
+      <View style={styles.headerText}>
+        <AppText weight={message.read ? 'medium' : 'bold'}>{message.title}</AppText>
+        <View style={styles.wrappingRow}>
+          <AppText variant="label" color="mutedText">
+            {formatTimestamp(message.sentAt, 'long')}
+          </AppText>
+          {!message.read && <Pill label={t('messages.unread')} />}
+        </View>
+      </View>
     </View>
   );
 }
@@ -35,17 +45,14 @@ function FeatureActionLabel({ featureId }: { featureId: FeatureId }): ReactEleme
   return <ActionLabel label={useFeatureLinkLabel(featureId)} />;
 }
 
-/** A tap opens the linked screen. A linked message that is cut short has a second button. */
+/** A tap opens the linked screen. A linked message that is truncated has a second button. */
 export function MessageCard({ message }: { message: Message }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { formatTimestamp } = useDateFormatter();
-  const { isStacked } = useTextLayout();
   const markRead = useMarkRead();
   const { id: messageId, title, link, dueDate } = message;
   const featureId = findMessageFeature(link);
   const preview = createPreview(message.body);
-  const unreadPill = !message.read && <Pill label={t('messages.unread')} />;
 
   function openLink(): void {
     if (!message.read) {
@@ -57,16 +64,9 @@ export function MessageCard({ message }: { message: Message }): ReactElement {
   return (
     <ListCard style={styles.card}>
       <Touchable onPress={openLink} style={styles.content}>
-        <RowContent
-          icon={dueDate ? 'bell' : 'message-circle'}
-          tone={message.read ? 'neutral' : 'brand'}
-          title={title}
-          subtitle={formatTimestamp(message.sentAt, 'long')}
-          trailing={!isStacked && unreadPill}
-        />
+        <MessageHeader message={message} />
         {preview.text !== '' && <AppText variant="label">{preview.text}</AppText>}
-        <View style={styles.footer}>
-          {isStacked && unreadPill}
+        <View style={styles.wrappingRow}>
           {dueDate && <ReminderPill dueDate={dueDate} isCompleted={message.completed} />}
           {featureId ? (
             <FeatureActionLabel featureId={featureId} />
@@ -93,14 +93,7 @@ export function MessageCard({ message }: { message: Message }): ReactElement {
 const styles = StyleSheet.create({
   card: { paddingHorizontal: 0, paddingVertical: 0 },
   content: { paddingHorizontal: 16, paddingVertical: 14, gap: 10 },
-  footer: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 8 },
-  action: {
-    flexGrow: 1,
-    flexShrink: 1,
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'flex-end',
-    gap: 2,
-  },
-  actionText: { flexShrink: 1 },
+  header: { flexDirection: 'row', alignItems: 'center', gap: 12 },
+  headerText: { flex: 1, gap: 2 },
+  wrappingRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 8 },
 });

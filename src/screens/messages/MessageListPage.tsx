@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { Chip } from '../../components/Chip';
 import { useToast } from '../../components/overlays/ToastProvider';
 import { ListPage } from '../../components/page/ListPage';
@@ -23,12 +24,16 @@ export function MessageListPage({ title, tabs }: { title: string; tabs: ReactNod
   return (
     <ListPage
       title={title}
-      titleAccessory={
-        unreadIds.length > 0 && (
-          <Chip icon="check" label={t('messages.markAllRead')} onPress={markAllRead} />
-        )
+      toolbar={
+        <>
+          {tabs}
+          {unreadIds.length > 0 && (
+            <View style={styles.markAllRow}>
+              <Chip icon="check" label={t('messages.markAllRead')} onPress={markAllRead} />
+            </View>
+          )}
+        </>
       }
-      toolbar={tabs}
       record={record}
       items={messages}
       skippedCount={record.data?.skippedCount}
@@ -44,3 +49,5 @@ export function MessageListPage({ title, tabs }: { title: string; tabs: ReactNod
     />
   );
 }
+
+const styles = StyleSheet.create({ markAllRow: { alignItems: 'flex-end', marginVertical: -6 } });

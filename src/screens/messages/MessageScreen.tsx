@@ -2,13 +2,13 @@ import { useQuery } from '@tanstack/react-query';
 import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { Divider } from 'react-native-paper';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { Page } from '../../components/page/Page';
 import { RowContent } from '../../components/RowContent';
 import { EmptyState } from '../../components/states/EmptyState';
 import { RecordPlaceholder } from '../../components/states/RecordPlaceholder';
-import { Divider } from 'react-native-paper';
 import { useAccount } from '../../hooks/useAccount';
 import { useDateFormatter } from '../../hooks/useDateFormatter';
 import type { RecordState } from '../../hooks/useRecord';
@@ -66,11 +66,7 @@ export function MessageScreen({ route }: ScreenProps<'Message'>): ReactElement {
   }
   const featureId = findMessageFeature(message.link);
   return (
-    <Page
-      title={message.title}
-      record={record}
-      footer={featureId && <FeatureLinkButton featureId={featureId} />}
-    >
+    <Page title={message.title} record={record}>
       {message.dueDate && (
         <View style={styles.pillRow}>
           <ReminderPill dueDate={message.dueDate} isCompleted={message.completed} />
@@ -89,6 +85,7 @@ export function MessageScreen({ route }: ScreenProps<'Message'>): ReactElement {
           </>
         )}
       </Card>
+      {featureId && <FeatureLinkButton featureId={featureId} />}
     </Page>
   );
 }

@@ -51,7 +51,7 @@ test('marks all messages as read', async () => {
 
   fireEvent.press(await screen.findByRole('button', { name: 'Mark all as read' }));
 
-  await waitFor(() => expect(screen.queryAllByText('New')).toEqual([]));
+  await waitFor(() => expect(screen.queryAllByText('Unread')).toEqual([]));
 });
 
 test('says so when a linked message is not in the inbox', async () => {

@@ -2,9 +2,10 @@ import type { NewsItem } from '@bluewren/contract/news';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { ActionLabel } from '../../components/ActionLabel';
 import { AppText } from '../../components/AppText';
 import { GradientPanel } from '../../components/GradientPanel';
-import { Icon, type IconName } from '../../components/Icon';
+import type { IconName } from '../../components/Icon';
 import { NavigationRow } from '../../components/NavigationRow';
 import { Pill } from '../../components/Pill';
 import { Touchable } from '../../components/Touchable';
@@ -50,15 +51,10 @@ export function LatestArticleCard({ article, onPress }: ArticleCardProps): React
         <AppText variant="title" color="onGradient">
           {article.title}
         </AppText>
-        <AppText color="onGradient" numberOfLines={4}>
+        <AppText color="onGradient" numberOfLines={6}>
           {findFirstParagraph(article.body)}
         </AppText>
-        <View style={styles.action}>
-          <AppText variant="label" weight="semibold" color="onGradient">
-            {t('news.readArticle')}
-          </AppText>
-          <Icon name="chevron-right" size={16} color="onGradient" />
-        </View>
+        <ActionLabel label={t('news.readArticle')} color="onGradient" />
       </GradientPanel>
     </Touchable>
   );
@@ -73,5 +69,4 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     gap: 8,
   },
-  action: { flexDirection: 'row', alignItems: 'center', justifyContent: 'flex-end', gap: 2 },
 });

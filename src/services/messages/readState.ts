@@ -31,7 +31,7 @@ export function listUnreadIds(messages: Message[]): string[] {
 
 /** Resolves with whether `messageId` needs no further request: it is marked, or was withdrawn. */
 function sendReadMark({ api }: Account, messageId: string): Promise<boolean> {
-  return api.sendRequest({ method: 'PUT', path: `/messages/${messageId}/read` }).then(
+  return api.sendRequest({ method: 'POST', path: `/messages/${messageId}/read` }).then(
     () => true,
     (error: unknown) => hasErrorKind(error, 'notFound'),
   );

@@ -2,6 +2,7 @@ import type { PushMessage } from '@bluewren/contract/push';
 import type { Unsubscribe } from '../../device/core';
 import type { Services } from '../createServices';
 import { invalidateMessageRecords } from '../messages/messagesRecord';
+import { SerialQueue } from '../session/SerialQueue';
 import { openMessageNotification, showMessageNotification } from './messageNotifications';
 import { startBackgroundPolling, startForegroundPolling } from './pollSchedule';
 import { ServerPushChannel } from './ServerPushChannel';
@@ -12,7 +13,7 @@ export function startPushDelivery(services: Services): Unsubscribe {
   const { device, session } = services;
   const serverChannel = new ServerPushChannel(services);
   const channel = device.createPushChannel(serverChannel);
-  let latestPoll = Promise.resolve();
+  const pollQueue = new SerialQueue();
 
   async function pollServer(): Promise<void> {
     if (await waitForAccount(session)) {
@@ -20,10 +21,9 @@ export function startPushDelivery(services: Services): Unsubscribe {
     }
   }
 
-  /** Polls run one at a time. A failed poll leaves the cursor, so the next one repeats its work. */
-  function enqueuePoll(): Promise<void> {
-    latestPoll = latestPoll.then(pollServer).catch(() => undefined);
-    return latestPoll;
+  /** A failed poll leaves the cursor unchanged, so the next one repeats its work. */
+  async function enqueuePoll(): Promise<void> {
+    await Promise.allSettled([pollQueue.runTask(pollServer)]);
   }
 
   async function handleMessage(message: PushMessage): Promise<void> {
