@@ -14,6 +14,8 @@ export interface RunningServer {
   stop(): Promise<void>;
 }
 
+const IDLE_CHECK_INTERVAL_MS = 100;
+
 /** Connects to PostgreSQL, migrates it and listens on `settings.HOST` and `settings.PORT`. */
 export async function startServer(
   options: Pick<ServerDependencies, 'settings' | 'clock' | 'logger'>,
@@ -38,7 +40,14 @@ export async function startServer(
     app,
     database,
     async stop() {
+      // Node closes only the connections that are idle when closing starts. One that finishes its
+      // request later would hold the process for the keep-alive timeout.
+      const idleTimer = setInterval(
+        () => app.server.closeIdleConnections(),
+        IDLE_CHECK_INTERVAL_MS,
+      );
       await app.close();
+      clearInterval(idleTimer);
       await pool.end();
     },
   };

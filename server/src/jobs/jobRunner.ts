@@ -4,6 +4,15 @@ import type { Job } from './job';
 
 const logLevels = { error: 'error', warning: 'warn', info: 'debug', debug: 'debug' } as const;
 
+// A worker exits when it loses its connection while it releases a job. By default, that stops the
+// whole runner while the server keeps running.
+const workerReplacementPlugin: GraphileConfig.Plugin = {
+  name: 'WorkerReplacementPlugin',
+  worker: {
+    middleware: { poolWorkerPrematureExit: (_next, event) => event.replaceWithNewWorker() },
+  },
+};
+
 export function startJobRunner(context: ServerContext, jobs: Job<never>[]): Promise<Runner> {
   const taskList: TaskList = {};
   for (const job of jobs) {
@@ -14,6 +23,7 @@ export function startJobRunner(context: ServerContext, jobs: Job<never>[]): Prom
     concurrency: 4,
     noHandleSignals: true,
     logger: new Logger(() => (level, message) => context.logger[logLevels[level]](message)),
+    preset: { plugins: [workerReplacementPlugin] },
     taskList,
     parsedCronItems: parseCronItems(
       jobs.flatMap(({ name, schedule }) => (schedule ? [{ task: name, match: schedule }] : [])),
