@@ -1,0 +1,88 @@
+import { execFile } from 'node:child_process';
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+import { promisify } from 'node:util';
+import sharp from 'sharp';
+import { expect, onTestFinished, test } from 'vitest';
+import { dropDatabase, ensureDatabase } from '../../dev/database';
+import { createBackendClient, createJsonClient } from '../support/backendClient';
+import { startServerProcess } from '../support/serverProcess';
+import { startSuiteBackend } from '../support/suiteBackend';
+import { createEstimateSender, listReceiptReferences } from './support/estimateSubmission';
+
+const runCommand = promisify(execFile);
+const backend = await startSuiteBackend();
+
+async function uploadImage(token: string): Promise<string> {
+  const image = await sharp({ create: { width: 64, height: 64, channels: 3, background: 'blue' } })
+    .jpeg()
+    .toBuffer();
+  const body = new FormData();
+  body.set('file', new Blob([image]), 'page.jpg');
+  const response = await fetch(`${backend.serverUrl}/files`, {
+    method: 'POST',
+    headers: { authorization: `Bearer ${token}` },
+    body,
+  });
+  return (await response.json()).fileKey;
+}
+
+async function downloadFile(serverUrl: string, token: string, fileKey: string) {
+  const response = await fetch(`${serverUrl}/files/${fileKey}`, {
+    headers: { authorization: `Bearer ${token}` },
+  });
+  expect(response.status).toBe(200);
+  return Buffer.from(await response.arrayBuffer());
+}
+
+/** Dumps the suite's database and restores it into a new one, whose URL is returned. */
+async function restoreBackup() {
+  const sourceUrl = backend.environment.DATABASE_URL as string;
+  const targetUrl = new URL(sourceUrl);
+  targetUrl.pathname += '_restored';
+  const backupDirectory = await mkdtemp(path.join(tmpdir(), 'bluewren-backup-'));
+  const dumpPath = path.join(backupDirectory, 'bluewren.dump');
+  await runCommand('pg_dump', ['--format=custom', '--file', dumpPath, sourceUrl]);
+  await ensureDatabase(targetUrl.href);
+  onTestFinished(() => dropDatabase(targetUrl.href));
+  await runCommand('pg_restore', ['--no-owner', '--dbname', targetUrl.href, dumpPath]);
+  await rm(backupDirectory, { recursive: true });
+  return targetUrl.href;
+}
+
+test('the production build exits with code 1 on a weak secret', async () => {
+  await expect(
+    startServerProcess({ ...backend.environment, TOKEN_SECRET: 'changeme' }),
+  ).rejects.toThrow('exit code 1');
+});
+
+test('SIGTERM lets an in-flight submission finish before the process exits', async () => {
+  const server = await startServerProcess(backend.environment);
+  const { api, crn } = await createBackendClient(server.url, backend.agencyUrl).registerFamily();
+  await api.get('/income-estimates');
+  await backend.setFault(crn, 'slow');
+  const pendingResponse = createEstimateSender(api)();
+  await expect.poll(() => listReceiptReferences(api)).toEqual([null]);
+
+  server.child.kill('SIGTERM');
+
+  expect((await pendingResponse).status).toBe(200);
+  await expect.poll(() => server.child.exitCode).toBe(0);
+});
+
+test('a restored backup keeps sessions, receipts and files', async () => {
+  const { api, token } = await backend.registerFamily();
+  const { reference } = (await createEstimateSender(api)()).body;
+  const fileKey = await uploadImage(token);
+  const expectedBytes = await downloadFile(backend.serverUrl, token, fileKey);
+
+  const server = await startServerProcess({
+    ...backend.environment,
+    DATABASE_URL: await restoreBackup(),
+  });
+  onTestFinished(() => server.stop());
+
+  expect(await listReceiptReferences(createJsonClient(server.url, token))).toEqual([reference]);
+  expect(await downloadFile(server.url, token, fileKey)).toEqual(expectedBytes);
+});
