@@ -20,6 +20,8 @@ interface FileRoute {
   Params: { fileKey: string };
 }
 
+const SOCKET_IDLE_TIMEOUT_MS = 120_000;
+
 const params = Joi.object({ fileKey: fileKeySchema.required() });
 
 /** A key that is not in the store may be that of a letter that has not been opened yet. */
@@ -42,6 +44,11 @@ export const filesFeature: ServerFeature = {
     await app.register(multipart, {
       limits: { fileSize: MAX_FILE_BYTES, parts: 10, fieldSize: 1024 },
       throwFileSizeLimit: false,
+    });
+
+    // A phone that loses its signal never closes the connection, which would keep its spool file.
+    app.addHook('onRequest', async (request) => {
+      request.raw.setTimeout(SOCKET_IDLE_TIMEOUT_MS);
     });
 
     app.post(

@@ -14,7 +14,7 @@ const MAX_UNATTACHED_BYTES = 1000 * MEGABYTE;
 const MAX_MULTIPART_OVERHEAD_BYTES = 16 * 1024;
 
 /** Bounds memory: only this many uploads are in memory at once, however many are arriving. */
-const limitProcessing = pLimit(3);
+const limitProcessing = pLimit(2);
 
 function createTooLargeError(): HttpError {
   return new HttpError(413, formatMessage('file.tooLarge', { limit: MAX_FILE_BYTES / MEGABYTE }));
