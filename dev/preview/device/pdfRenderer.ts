@@ -2,7 +2,8 @@ import { getDocument, PDFWorker, VerbosityLevel } from 'pdfjs-dist/legacy/build/
 import type { PDFPageProxy } from 'pdfjs-dist/legacy/build/pdf.mjs';
 import PdfWorkerThread from 'pdfjs-dist/legacy/build/pdf.worker.min.mjs?worker';
 
-const CANVAS_WIDTH = 1400;
+// About twice a phone's width: Chromium shrinks a larger canvas with visible aliasing.
+const CANVAS_WIDTH = 780 * Math.min(window.devicePixelRatio, 2);
 
 const verbosity = VerbosityLevel.ERRORS;
 const worker = PDFWorker.create({ port: new PdfWorkerThread(), verbosity });

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useLocalFile, type FileSource } from '../../hooks/useLocalFile';
 import { useDevice } from '../../hooks/useServices';
+import { useTextLayout } from '../../hooks/useTextLayout';
 import { shareLocalFile } from '../../services/files/sharing';
 import { PAGE_GUTTER } from '../../theme/metrics';
 import { usePalette } from '../../theme/theme';
@@ -25,6 +26,8 @@ export function FilePage({ source, title, subtitle, footer }: FilePageProps): Re
   const device = useDevice();
   const showToast = useToast();
   const borderColor = usePalette().divider;
+  // The heading does not scroll, so with large text it shrinks to leave room for the document.
+  const isCompact = useTextLayout().isStacked;
   const file = useLocalFile(source);
   const { location } = file;
 
@@ -40,10 +43,15 @@ export function FilePage({ source, title, subtitle, footer }: FilePageProps): Re
   return (
     <PageFrame headerAction={shareButton} footer={footer}>
       <View style={[styles.heading, { borderColor }]}>
-        <AppText variant="heading" role="heading" numberOfLines={2}>
+        <AppText
+          variant={isCompact ? 'caption' : 'heading'}
+          weight="bold"
+          role="heading"
+          numberOfLines={2}
+        >
           {title}
         </AppText>
-        {subtitle !== undefined && (
+        {subtitle !== undefined && !isCompact && (
           <AppText variant="label" color="mutedText">
             {subtitle}
           </AppText>

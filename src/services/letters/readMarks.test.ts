@@ -25,6 +25,7 @@ async function readOfflineAndRestart() {
   });
   const { account, device } = await startSignedInServices(backend.serverUrl, login);
   const { data } = await lettersRecord.fetchLatest(account, { refresh: false });
+  await homeRecord.fetchLatest(account, { refresh: false });
   vi.spyOn(account.api, 'sendRequest').mockRejectedValue(new ApiError('offline'));
   await markLetterRead(account, data.items[0] as Letter);
   stopAllServices();
@@ -41,12 +42,19 @@ test('a refresh does not undo a read that the server has not received', async ()
   expect(data.items.map(({ read }) => read)).toEqual([true, false]);
 });
 
-test('a read made offline reaches the server and updates Home', async () => {
+test('a read made offline lowers the saved unread count', async () => {
+  const account = await readOfflineAndRestart();
+
+  expect(homeRecord.readSaved(account)?.data.unreadLetterCount).toBe(1);
+});
+
+test('a read made offline reaches the server', async () => {
   const account = await readOfflineAndRestart();
 
   await sendReadMarks(account);
 
-  expect(homeRecord.readSaved(account)?.data.unreadLetterCount).toBe(1);
+  const { body } = await account.api.sendRequest({ path: '/letters' });
+  expect(body).toMatchObject({ items: [{ read: true }, { read: false }] });
 });
 
 test('sends each read mark once', async () => {
