@@ -20,7 +20,7 @@ test('tapping a card shows it full screen', async ({ page, phone }) => {
   await phone.pressButton(/^Health Care Card/);
 
   await expect(phone.getHeading('Health Care Card')).toBeVisible();
-  await expect(phone.getText(/^Checked with the agency on/)).toBeVisible();
+  await expect(phone.getText(/^Last checked/)).toBeVisible();
   await checkScreen(page, 'cards-full-screen');
 });
 
