@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { CardEffects } from '../screens/cards/CardEffects';
+import { HelpEffects } from '../screens/help/HelpEffects';
 import { LetterEffects } from '../screens/letters/LetterEffects';
 import { MessageEffects } from '../screens/messages/MessageEffects';
 import { PaymentEffects } from '../screens/payments/PaymentEffects';
@@ -18,6 +19,7 @@ export function AccountEffects(): ReactElement {
       <VaultEffects />
       <UploadEffects />
       <MessageEffects />
+      <HelpEffects />
     </>
   );
 }
