@@ -89,19 +89,6 @@ export async function getOwnedFile(
   return file;
 }
 
-/** Returns the files in the order of `fileKeys`. Throws a 404 unless the customer owns them all. */
-export async function getOwnedFiles(
-  database: Database,
-  customerId: string,
-  fileKeys: string[],
-): Promise<StoredFile[]> {
-  const files: StoredFile[] = [];
-  for (const fileKey of fileKeys) {
-    files.push(await getOwnedFile(database, customerId, fileKey));
-  }
-  return files;
-}
-
 /** Yields the decrypted chunks of `file`, holding no database connection between them. */
 export async function* readFileChunks(
   context: FileStoreContext,

@@ -8,7 +8,7 @@ import { formatMessage } from '@bluewren/contract/validation/messages';
 import type { ServerContext } from '../context';
 import type { Customer } from '../customers/customer';
 import type { Database } from '../database/connection';
-import { attachFiles, sumFileBytes } from '../files/attachments';
+import { attachFile, sumFileBytes } from '../files/attachments';
 import { getOwnedFile, insertFile, readFileBytes } from '../files/fileStore';
 import { HttpError } from '../http/HttpError';
 import { ensureLetterFile } from '../letters/letterFile';
@@ -23,7 +23,7 @@ interface ItemInsertion {
   /** Identifies the item that an earlier, identical request created. */
   origin: { file_key: string } | { letter_id: string };
   /** Attaches the item's file to the vault, and returns its key. */
-  attachFile(transaction: Database): Promise<string>;
+  prepareFile(transaction: Database): Promise<string>;
 }
 
 /** The customer's lock makes the duplicate check and the size limit hold for concurrent requests. */
@@ -45,7 +45,7 @@ function insertItemOnce(
       .insertInto('vault_items')
       .values({
         ...origin,
-        file_key: await attachFile(transaction),
+        file_key: await prepareFile(transaction),
         customer_id: customer.id,
         title,
         created_at: clock.getTime(),
@@ -69,7 +69,7 @@ async function addLetterCopy(
     title,
     sizeBytes: bytes.length,
     origin: { letter_id: letter.id },
-    async attachFile(transaction) {
+    async prepareFile(transaction) {
       const copy = await insertFile(context, transaction, {
         customerId: customer.id,
         attachedTo: 'vault',
@@ -96,13 +96,13 @@ export async function addVaultItem(
   if (letter) {
     return addLetterCopy(context, customer, letter, title);
   }
-  const { sizeBytes } = await getOwnedFile(context.database, customer.id, fileKey);
+  const file = await getOwnedFile(context.database, customer.id, fileKey);
   return insertItemOnce(context, customer, {
     title,
-    sizeBytes,
+    sizeBytes: file.sizeBytes,
     origin: { file_key: fileKey },
-    async attachFile(transaction) {
-      await attachFiles(transaction, customer.id, [fileKey], 'vault');
+    async prepareFile(transaction) {
+      await attachFile(transaction, file, 'vault');
       return fileKey;
     },
   });

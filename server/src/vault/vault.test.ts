@@ -3,6 +3,7 @@ import { expect, test } from 'vitest';
 import { createFileClient } from '../../../test/support/fileClient';
 import { createPdfBytes, postVaultFile } from '../../../test/support/storedFileFixtures';
 import { startSuiteBackend } from '../../../test/support/suiteBackend';
+import { attachFile } from '../files/attachments';
 
 const backend = await startSuiteBackend();
 const { serverUrl } = backend;
@@ -93,6 +94,16 @@ test('deleting a stored file removes its item', async () => {
   await customer.api.delete(`/files/${item.fileKey}`);
 
   expect(await customer.listItems()).toEqual([]);
+});
+
+test('refuses a file that was sent to the agency', async () => {
+  const { api, files } = await registerCustomer();
+  const { body: file } = await files.postFile(createPdfBytes());
+  await attachFile(backend.server.database, file, 'upload');
+
+  const response = await api.post('/vault', { fileKey: file.fileKey, title: 'Lease' });
+
+  expect(response.status).toBe(422);
 });
 
 test('renames only the given item', async () => {
