@@ -30,7 +30,7 @@ interface ItemInsertion {
 function insertItemOnce(
   { database, clock }: ServerContext,
   customer: Customer,
-  { title, sizeBytes, origin, attachFile }: ItemInsertion,
+  { title, sizeBytes, origin, prepareFile }: ItemInsertion,
 ): Promise<VaultItem> {
   return database.transaction().execute(async (transaction) => {
     await lockCustomer(transaction, customer.id);
