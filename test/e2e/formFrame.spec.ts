@@ -36,6 +36,35 @@ test('offline, the first step is disabled with "Needs connection"', async ({ pag
   await checkScreen(page, 'form-offline');
 });
 
+test('a form that was never opened shows offline', async ({ page, phone }) => {
+  const recordFetched = page.waitForEvent('requestfinished', (request) =>
+    request.url().endsWith('/advance'),
+  );
+  await phone.signInNewFamily();
+  await recordFetched;
+  await phone.setAirplaneMode(true);
+
+  await phone.pressButton('Advance');
+
+  await expect(phone.getButton('Review claim')).toBeDisabled();
+});
+
+test('after a timeout, "Try again" sends what was typed', async ({ phone, backend }) => {
+  const { crn } = await phone.signInNewFamily();
+  await reviewAdvance(phone, '400');
+  await backend.setFault(crn, 'hang');
+  await phone.pressButton('Send claim');
+  await phone.getText('That took too long').waitFor({ timeout: 20_000 });
+  await backend.setFault(crn, 'none');
+
+  await phone.pressButton('Try again');
+
+  await phone.getHeading('Advance claim sent').waitFor();
+  expect(await listAgencySubmissions(backend, crn)).toMatchObject([
+    { body: { amountCents: 40_000 } },
+  ]);
+});
+
 test('the send button is disabled until the connection returns', async ({ phone }) => {
   await phone.signInNewFamily();
   await reviewAdvance(phone, '400');

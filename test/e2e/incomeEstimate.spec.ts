@@ -41,7 +41,7 @@ test('the review warns of the daily limit', async ({ page, phone }) => {
 
   await reviewEstimate(phone, '55,000');
 
-  await expect(phone.getText(/^You can send one estimate a day/)).toBeVisible();
+  await expect(phone.getText(/^You can send only one estimate a day/)).toBeVisible();
   await checkScreen(page, 'income-estimate-review');
 });
 

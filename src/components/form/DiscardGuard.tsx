@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useWatch, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
+import { isEqualJson } from '../../services/submissions/isEqualJson';
 import { ConfirmDialog } from '../overlays/ConfirmDialog';
 import type { Submission } from './useSubmissionForm';
 
@@ -22,7 +23,7 @@ export function DiscardGuard<Fields extends FieldValues, Value>({
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
   const fields = useWatch({ control: form.control });
   const savedFields = attempt?.draft.fields ?? initialFields;
-  const hasInput = hasExtraInput || JSON.stringify(fields) !== JSON.stringify(savedFields);
+  const hasInput = hasExtraInput || !isEqualJson(fields, savedFields);
 
   usePreventRemove(hasInput && progress.status !== 'accepted', ({ data }) => {
     Keyboard.dismiss();

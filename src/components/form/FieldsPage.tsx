@@ -10,16 +10,27 @@ export type FieldsPageProps = PropsWithChildren<Omit<PageProps, 'scrollRef'>>;
 export function FieldsPage({ children, ...pageProps }: FieldsPageProps): ReactElement {
   const scrollRef = useRef<ScrollView>(null);
   const containerRef = useRef<View>(null);
+  const containerOffsetRef = useRef(0);
   const scrollToField = useCallback<ScrollToField>((field) => {
     if (containerRef.current) {
       field.measureLayout(containerRef.current, (_x, y) =>
-        scrollRef.current?.scrollTo({ y, animated: false }),
+        scrollRef.current?.scrollTo({
+          y: containerOffsetRef.current + y - SECTION_GAP,
+          animated: false,
+        }),
       );
     }
   }, []);
   return (
     <Page {...pageProps} scrollRef={scrollRef}>
-      <View ref={containerRef} collapsable={false} style={styles.fields}>
+      <View
+        ref={containerRef}
+        collapsable={false}
+        onLayout={({ nativeEvent }) => {
+          containerOffsetRef.current = nativeEvent.layout.y;
+        }}
+        style={styles.fields}
+      >
         <ScrollToFieldContext value={scrollToField}>{children}</ScrollToFieldContext>
       </View>
     </Page>

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import type { ScrollView } from 'react-native';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useHardwareBack } from '../../hooks/useHardwareBack';
+import { isEqualJson } from '../../services/submissions/isEqualJson';
 import { Button } from '../Button';
 import { Card } from '../Card';
 import { ConfirmDialog } from '../overlays/ConfirmDialog';
@@ -43,11 +44,12 @@ export function ReviewPage<Fields extends FieldValues, Value>(
   const { submission, value, onEdit } = props;
   const { progress, attempt } = submission;
   const { status } = progress;
-  const isRetry = JSON.stringify(attempt?.draft.value) === JSON.stringify(value);
+  const isRetry = isEqualJson(attempt?.draft.value, value);
   const sendState = { progress, attempt: isRetry ? attempt : undefined };
   const { t } = useTranslation();
   const scrollRef = useRef<ScrollView>(null);
-  const [confirmation, setConfirmation] = useState<Confirmation | null>(null);
+  const confirmation = isRetry ? null : props.getConfirmation?.(value);
+  const [isConfirming, setIsConfirming] = useState(false);
   useAnnouncement(t('form.review.title'));
   useHardwareBack(useIsFocused(), onEdit);
 
@@ -57,14 +59,13 @@ export function ReviewPage<Fields extends FieldValues, Value>(
   }, [status]);
 
   function sendValue(): void {
-    setConfirmation(null);
+    setIsConfirming(false);
     void submission.sendValue(value);
   }
 
   function confirmAndSend(): void {
-    const requiredConfirmation = isRetry ? null : props.getConfirmation?.(value);
-    if (requiredConfirmation) {
-      setConfirmation(requiredConfirmation);
+    if (confirmation) {
+      setIsConfirming(true);
     } else {
       sendValue();
     }
@@ -94,11 +95,11 @@ export function ReviewPage<Fields extends FieldValues, Value>(
         isDisabled={status === 'sending'}
         onPress={onEdit}
       />
-      {confirmation && (
+      {isConfirming && confirmation && (
         <ConfirmDialog
           {...confirmation}
           onConfirm={sendValue}
-          onCancel={() => setConfirmation(null)}
+          onCancel={() => setIsConfirming(false)}
         />
       )}
     </Page>

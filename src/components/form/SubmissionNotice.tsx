@@ -30,8 +30,15 @@ export function SubmissionNotice({
     return <ErrorNotice error={progress.error} />;
   }
   if (progress.status === 'idle' && attempt) {
-    const title = t('form.earlierAttempt', { time: formatTimestamp(attempt.startedAt) });
-    return <Notice tone="warning" icon="clock" title={title} message={t('form.outcomeUnknown')} />;
+    const title = t('form.earlierAttempt.title', { time: formatTimestamp(attempt.startedAt) });
+    return (
+      <Notice
+        tone="warning"
+        icon="clock"
+        title={title}
+        message={t('form.earlierAttempt.message')}
+      />
+    );
   }
   return null;
 }

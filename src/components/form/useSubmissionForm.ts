@@ -13,6 +13,7 @@ import {
   type FormTarget,
   type SenderState,
 } from '../../services/submissions/FormSender';
+import { useLatestDefaults } from './useLatestDefaults';
 
 interface SubmissionFormOptions<Fields, Value> extends FormTarget {
   schema: Joi.Schema<Value>;
@@ -49,21 +50,22 @@ export interface Submission<Fields extends FieldValues, Value> extends SenderSta
 export function useSubmissionForm<Fields extends FieldValues, Value>(
   options: SubmissionFormOptions<Fields, Value>,
 ): Submission<Fields, Value> {
-  const { pinPurpose, createBody = (value) => value } = options;
+  const { defaultValues, pinPurpose, createBody = (value) => value } = options;
   const account = useAccount();
   const { crypto } = useDevice();
   const navigation = useNavigation();
   const confirmPin = usePinConfirmation();
-  const [initialFields] = useState(options.defaultValues);
   const [sender] = useState(
     () => new FormSender<FormDraft<Fields, Value>>(account, crypto, options),
   );
   const { progress, attempt } = useStore(sender.store);
   const form = useValidatedForm<Fields, Value>({
     schema: options.schema,
-    defaultValues: (attempt?.draft.fields ?? initialFields) as DefaultValues<Fields>,
+    defaultValues: (attempt?.draft.fields ?? defaultValues) as DefaultValues<Fields>,
     context: { ...options.context, ...TYPED_INPUT_CONTEXT },
   });
+  const hasStarted = attempt !== undefined || progress.status !== 'idle';
+  const initialFields = useLatestDefaults(form, defaultValues, !hasStarted);
 
   useEffect(() => {
     if (progress.status === 'accepted') {
@@ -80,7 +82,6 @@ export function useSubmissionForm<Fields extends FieldValues, Value>(
     }
   }
 
-  const hasStarted = attempt !== undefined || progress.status !== 'idle';
   const dismissResult = (): void => sender.dismissResult();
   return { form, initialFields, progress, attempt, hasStarted, sendValue, dismissResult };
 }

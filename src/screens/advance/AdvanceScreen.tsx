@@ -1,9 +1,4 @@
-import {
-  advanceClaimSchema,
-  isOpenAdvance,
-  summarizeAdvance,
-  type AdvanceRecord,
-} from '@bluewren/contract/advances';
+import { advanceClaimSchema, isOpenAdvance, summarizeAdvance } from '@bluewren/contract/advances';
 import { formatMoney } from '@bluewren/contract/money';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
@@ -17,12 +12,10 @@ import { Notice } from '../../components/Notice';
 import { RecordPage } from '../../components/page/RecordPage';
 import { useRecord } from '../../hooks/useRecord';
 import type { ScreenProps } from '../../navigation/types';
-import { defineRecord } from '../../services/records/recordDefinition';
+import { advanceRecord } from './advanceRecord';
 import { describeAdvance } from './describeAdvance';
 import { EligibilityCard } from './EligibilityCard';
 import { OpenAdvanceCard } from './OpenAdvanceCard';
-
-const advanceRecord = defineRecord<AdvanceRecord>('/advance');
 
 export function AdvanceScreen({ navigation }: ScreenProps<'Advance'>): ReactElement {
   const { t } = useTranslation();

@@ -1,20 +1,19 @@
 import { useEffect } from 'react';
 import { useAccount } from '../../hooks/useAccount';
 import { useRecord } from '../../hooks/useRecord';
-import { removeAcceptedAttempts } from '../../services/submissions/attemptStore';
+import { removeExpiredAttempts } from '../../services/submissions/attemptStore';
 import { receiptsRecord } from '../../services/submissions/receiptsRecord';
+import { useFormRecordPrefetch } from './useFormRecordPrefetch';
 
-/** After this long, a form that is sent again is a new submission and no longer a retry. */
-const RETRY_WINDOW_MS = 7 * 24 * 60 * 60_000;
-
-/** Keeps the receipts saved for offline use, and expires accepted attempts that were never retried. */
+/** Saves the receipts and the forms' records for offline use, and expires abandoned attempts. */
 export function ReceiptEffects(): null {
   const account = useAccount();
-  const receipts = useRecord(receiptsRecord).data?.items;
+  const savedReceipts = useRecord(receiptsRecord).saved;
+  useFormRecordPrefetch();
   useEffect(() => {
-    const cutoffMs = account.clock.getTime().getTime() - RETRY_WINDOW_MS;
-    const oldReceipts = receipts?.filter(({ sentAt }) => Date.parse(sentAt) < cutoffMs);
-    removeAcceptedAttempts(account, oldReceipts ?? []);
-  }, [account, receipts]);
+    if (savedReceipts) {
+      removeExpiredAttempts(account, savedReceipts);
+    }
+  }, [account, savedReceipts]);
   return null;
 }

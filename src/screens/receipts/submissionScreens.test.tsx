@@ -1,9 +1,11 @@
 import { addDays } from '@bluewren/contract/dates';
-import { fireEventAsync, screen, userEvent } from '@testing-library/react-native';
+import { act, fireEventAsync, screen, userEvent } from '@testing-library/react-native';
 import { getAgencyDate } from '../../../dev/agency/family';
 import { pressWhenEnabled } from '../../../test/support/formSteps';
 import { backend, renderFeature } from '../../../test/support/renderApp';
 import { listAgencySubmissions } from '../../../test/support/submissions';
+import { getRecordQueryKey } from '../../services/records/recordQueries';
+import { incomeEstimateRecord } from '../incomeEstimate/incomeEstimateRecord';
 
 async function sendAdvance() {
   await userEvent.type(await screen.findByLabelText('How much do you need?'), '400');
@@ -50,6 +52,20 @@ test('a single customer has no field for a partner’s income', async () => {
 
   expect(await screen.findByLabelText('Your income')).toHaveDisplayValue('26000');
   expect(screen.queryByLabelText('Your partner’s income')).toBeNull();
+});
+
+test('a refreshed estimate updates only the prefilled amounts that were not edited', async () => {
+  const { account } = await renderFeature('income-estimate');
+  await userEvent.paste(await screen.findByLabelText('Your income'), '55000');
+  const record = incomeEstimateRecord.readSaved(account);
+  Object.assign(record.data.items[0], { customerAmount: 41_000, partnerAmount: 25_000 });
+
+  await act(async () =>
+    account.queryClient.setQueryData(getRecordQueryKey(incomeEstimateRecord), record),
+  );
+
+  expect(await screen.findByDisplayValue('25000')).toHaveAccessibleName('Your partner’s income');
+  expect(screen.getByLabelText('Your income')).toHaveDisplayValue('55000');
 });
 
 test('correcting the first day of care clears the error on the last day', async () => {

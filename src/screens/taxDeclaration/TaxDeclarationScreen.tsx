@@ -1,8 +1,5 @@
 import { formatFinancialYear } from '@bluewren/contract/financialYears';
-import {
-  taxDeclarationSchema,
-  type TaxDeclarationRecord,
-} from '@bluewren/contract/taxDeclarations';
+import { taxDeclarationSchema } from '@bluewren/contract/taxDeclarations';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PlaceholderPage } from '../../components/form/PlaceholderPage';
@@ -12,12 +9,10 @@ import { Notice } from '../../components/Notice';
 import { Page } from '../../components/page/Page';
 import { EmptyState } from '../../components/states/EmptyState';
 import { useRecord } from '../../hooks/useRecord';
-import { defineRecord } from '../../services/records/recordDefinition';
 import { DeclarationFields, type DeclarationFieldValues } from './DeclarationFields';
 import { DeclarationHistory } from './DeclarationHistory';
+import { declarationsRecord } from './declarationsRecord';
 import { describeDeclaration } from './describeDeclaration';
-
-const declarationsRecord = defineRecord<TaxDeclarationRecord>('/tax-declarations');
 
 const emptyFields: DeclarationFieldValues = {
   financialYear: '',

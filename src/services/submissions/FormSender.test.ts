@@ -5,7 +5,7 @@ import { startSuiteBackend } from '../../../test/support/suiteBackend';
 import { startSignedInServices, stopAllServices } from '../../../test/support/testServices';
 import { defineRecord } from '../records/recordDefinition';
 import { prefetchRecord } from '../records/recordQueries';
-import { removeAcceptedAttempts } from './attemptStore';
+import { removeAcceptedAttempts, removeExpiredAttempts } from './attemptStore';
 import { FormSender } from './FormSender';
 import { receiptsRecord } from './receiptsRecord';
 
@@ -22,6 +22,7 @@ async function startPhone() {
   const openForm = () => new FormSender<string>(account, device.crypto, target);
   return {
     account,
+    device,
     openForm,
     listAccepted: () => listAgencySubmissions(backend, login.crn),
     /** Sends from `sender`, by default a newly opened form, while the gateway has `faultMode`. */
@@ -161,4 +162,17 @@ test('a reference that arrives through the receipts makes the other records stal
   await prefetchRecord(account, advanceRecord);
 
   expect(advanceRecord.readSaved(account)?.data.claims).toHaveLength(1);
+});
+
+test.each([
+  { dayCount: 6, isKept: true },
+  { dayCount: 8, isKept: false },
+])('an abandoned attempt is kept after $dayCount days: $isKept', async ({ dayCount, isKept }) => {
+  const { account, device, openForm, sendClaim } = await startPhone();
+  await sendClaim(400, 'lose-answer');
+  device.clock.offsetMs = dayCount * 24 * 60 * 60_000;
+
+  removeExpiredAttempts(account, await receiptsRecord.fetchLatest(account, { refresh: false }));
+
+  expect(openForm().store.getState().attempt !== undefined).toBe(isKept);
 });

@@ -4,6 +4,7 @@ import type { CryptoProvider } from '../../device/security';
 import { getRecordQueryKey } from '../records/recordQueries';
 import type { Account } from '../session/account';
 import { readAttempt, removeAttempt, saveAttempt, type Attempt } from './attemptStore';
+import { isEqualJson } from './isEqualJson';
 import { receiptsRecord } from './receiptsRecord';
 import {
   isRefusalError,
@@ -75,7 +76,7 @@ export class FormSender<Draft> {
 
   private async sendBody(body: unknown, draft: Draft): Promise<SendProgress> {
     const { attempt } = this.store.getState();
-    if (attempt && JSON.stringify(attempt.body) === JSON.stringify(body)) {
+    if (attempt && isEqualJson(attempt.body, body)) {
       try {
         return await this.sendAttempt(attempt);
       } catch (error) {
