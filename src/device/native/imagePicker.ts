@@ -4,6 +4,7 @@ import {
   type ImagePickerResponse,
 } from 'react-native-image-picker';
 import type { CameraFailure, PickedFile } from '../capture';
+import { requestCameraAccess } from './cameraPermission';
 
 function toPickedFiles({ errorCode, assets = [] }: ImagePickerResponse): PickedFile[] {
   if (errorCode) {
@@ -16,6 +17,9 @@ function toPickedFiles({ errorCode, assets = [] }: ImagePickerResponse): PickedF
 }
 
 export async function takePhoto(): Promise<PickedFile[] | CameraFailure> {
+  if (!(await requestCameraAccess())) {
+    return 'denied';
+  }
   const response = await launchCamera({ mediaType: 'photo', saveToPhotos: false });
   return response.errorCode === 'camera_unavailable' ? 'unavailable' : toPickedFiles(response);
 }
