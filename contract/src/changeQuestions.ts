@@ -26,7 +26,7 @@ type QuestionInput =
   | { kind: 'name'; id: 'partnerName' | 'childName' | 'studentName' | 'institution' | 'employer' }
   | { kind: 'paragraph'; id: 'description' | 'notes' }
   | { kind: 'pastDate' | 'pastOrFutureDate'; id: 'changeDate' }
-  | { kind: 'count'; id: 'nightsPerFortnight' | 'weeklyHours'; maximum: number }
+  | { kind: 'quantity'; id: 'nightsPerFortnight' | 'weeklyHours'; maximum: number }
   | { kind: 'amount'; id: 'fortnightlyPayCents' };
 
 export type Question = QuestionInput & {
@@ -64,7 +64,7 @@ export const questionsByChangeType: Record<ChangeType, Question[]> = {
     { kind: 'name', id: 'childName' },
     { kind: 'pastDate', id: 'changeDate' },
     { kind: 'choice', id: 'newCarer' },
-    { kind: 'count', id: 'nightsPerFortnight', maximum: 14 },
+    { kind: 'quantity', id: 'nightsPerFortnight', maximum: 14 },
     { kind: 'choice', id: 'isTemporary' },
     notesQuestion,
   ],
@@ -81,7 +81,7 @@ export const questionsByChangeType: Record<ChangeType, Question[]> = {
     { kind: 'choice', id: 'workChange' },
     { kind: 'name', id: 'employer' },
     { kind: 'pastOrFutureDate', id: 'changeDate' },
-    { kind: 'count', id: 'weeklyHours', maximum: 168, condition: isWorking },
+    { kind: 'quantity', id: 'weeklyHours', maximum: 168, condition: isWorking },
     { kind: 'amount', id: 'fortnightlyPayCents', condition: isWorking },
     notesQuestion,
   ],

@@ -1,7 +1,7 @@
-import { useMutation } from '@tanstack/react-query';
+import { useIsMutating, useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useDevice } from '../../hooks/useServices';
 import { useTextLayout } from '../../hooks/useTextLayout';
 import {
@@ -9,12 +9,9 @@ import {
   type CaptureOptions,
   type CaptureSource,
 } from '../../services/capture/captureDocuments';
-import { CONTROL_RADIUS } from '../../theme/metrics';
-import { usePalette } from '../../theme/theme';
-import { AppText } from '../AppText';
-import { Icon, type IconName } from '../Icon';
-import { Touchable } from '../Touchable';
+import type { IconName } from '../Icon';
 import { CaptureErrorNotice } from './CaptureErrorNotice';
+import { SourceButton } from './SourceButton';
 
 const SOURCES: { source: CaptureSource; icon: IconName }[] = [
   { source: 'camera', icon: 'camera' },
@@ -22,63 +19,44 @@ const SOURCES: { source: CaptureSource; icon: IconName }[] = [
   { source: 'pdf', icon: 'file-text' },
 ];
 
-/** Camera, gallery and PDF buttons. It shows any failure, including one thrown by `onCapture`. */
+const CAPTURE_MUTATION_KEY = ['capture'];
+
+/** True from when a picker opens until its last document has been added. */
+export function useIsCapturing(): boolean {
+  return useIsMutating({ mutationKey: CAPTURE_MUTATION_KEY }) > 0;
+}
+
+/**
+ * Camera, gallery and PDF buttons, which are hidden when `photoLimit` is 0. It shows any failure,
+ * including one thrown by `onCapture`.
+ */
 export function SourceChooser(options: CaptureOptions): ReactElement {
   const { t } = useTranslation();
   const device = useDevice();
-  const palette = usePalette();
   const { isStacked } = useTextLayout();
   const capture = useMutation({
+    mutationKey: CAPTURE_MUTATION_KEY,
     mutationFn: (source: CaptureSource) => captureDocuments(device, source, options),
   });
   return (
     <View style={styles.stack}>
       {capture.isError && <CaptureErrorNotice error={capture.error} />}
-      <View style={isStacked ? styles.stack : styles.row}>
-        {SOURCES.map(({ source, icon }) => {
-          const isBusy = capture.isPending && capture.variables === source;
-          return (
-            <Touchable
+      {options.photoLimit > 0 && (
+        <View style={isStacked ? styles.stack : styles.row}>
+          {SOURCES.map(({ source, icon }) => (
+            <SourceButton
               key={source}
-              aria-label={t(`capture.${source}`)}
-              aria-busy={isBusy}
-              disabled={capture.isPending}
+              icon={icon}
+              label={t(`capture.${source}`)}
+              isBusy={capture.isPending && capture.variables === source}
+              isDisabled={capture.isPending}
               onPress={() => capture.mutate(source)}
-              style={[
-                styles.source,
-                isStacked ? styles.row : styles.tile,
-                { backgroundColor: palette.brandTint },
-              ]}
-            >
-              <View aria-hidden style={styles.icon}>
-                {isBusy ? (
-                  <ActivityIndicator color={palette.brand} />
-                ) : (
-                  <Icon name={icon} size={22} color="brand" />
-                )}
-              </View>
-              <AppText
-                variant="label"
-                weight="semibold"
-                color="brand"
-                align={isStacked ? 'start' : 'center'}
-                style={styles.label}
-              >
-                {t(`capture.${source}`)}
-              </AppText>
-            </Touchable>
-          );
-        })}
-      </View>
+            />
+          ))}
+        </View>
+      )}
     </View>
   );
 }
 
-const styles = StyleSheet.create({
-  stack: { gap: 10 },
-  row: { flexDirection: 'row', gap: 10 },
-  source: { padding: 12, borderRadius: CONTROL_RADIUS, alignItems: 'center' },
-  tile: { flex: 1, gap: 6 },
-  icon: { width: 24, height: 24, alignItems: 'center', justifyContent: 'center' },
-  label: { flexShrink: 1 },
-});
+const styles = StyleSheet.create({ stack: { gap: 10 }, row: { flexDirection: 'row', gap: 10 } });

@@ -9,7 +9,8 @@ export async function deleteTemporaryFiles(): Promise<void> {
   const directories = Platform.OS === 'ios' ? [CacheDir, `${DocumentDir}/../tmp`] : [CacheDir];
   for (const directory of directories) {
     const names = await BlobUtil.fs.ls(directory);
-    await Promise.all(
+    // At sign-out, the file system may be deleting the same entries.
+    await Promise.allSettled(
       names
         .filter((name) => TEMPORARY_NAME_PATTERN.test(name))
         .map((name) => BlobUtil.fs.unlink(`${directory}/${name}`)),

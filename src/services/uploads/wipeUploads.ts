@@ -1,1 +1,24 @@
-export async function wipeUploads(): Promise<void> {}
+import type { Device } from '../../device/device';
+import type { SignOutReason } from '../session/Session';
+import { deleteUnreferencedDocuments } from './localDocuments';
+import { QueueStorage } from './QueueStorage';
+
+/**
+ * Deletes the pages of drafts and the pickers' temporary files. The customer's queue is discarded
+ * only when `reason` is `requested`; otherwise it waits for the same customer to register again.
+ */
+export async function wipeUploads(
+  { device }: { device: Device },
+  reason: SignOutReason,
+): Promise<void> {
+  const storage = await QueueStorage.open(device);
+  const customerId = storage.getActiveCustomerId();
+  if (reason === 'requested' && customerId !== null) {
+    storage.writeUploads(customerId, []);
+  }
+  storage.setActiveCustomerId(null);
+  await Promise.all([
+    deleteUnreferencedDocuments(device.files, storage.listAllDocuments()),
+    device.pickers.deleteTemporaryFiles(),
+  ]);
+}

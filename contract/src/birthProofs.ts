@@ -1,0 +1,23 @@
+import Joi from 'joi';
+import { createBoundedDateSchema } from './boundedDate';
+import type { CalendarDate } from './dates';
+import { requiredDocumentsSchema } from './documents';
+import { createTextSchema } from './text';
+import { typedReferenceSchema } from './typedReference';
+
+export interface BirthProof {
+  childName: string;
+  dob: CalendarDate;
+  claimRef: string;
+}
+
+export const birthProofSchema: Joi.ObjectSchema<BirthProof> = Joi.object({
+  childName: createTextSchema(100)
+    .required()
+    .messages({ 'string.empty': 'birthProof.nameRequired' }),
+  dob: createBoundedDateSchema(0, 'birthProof.futureDate').required(),
+  claimRef: typedReferenceSchema
+    .required()
+    .messages({ 'string.empty': 'birthProof.referenceRequired' }),
+  documents: requiredDocumentsSchema,
+}).required();

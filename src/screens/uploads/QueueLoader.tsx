@@ -1,0 +1,25 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Page } from '../../components/page/Page';
+import { ErrorState } from '../../components/states/ErrorState';
+import { Skeleton } from '../../components/states/Skeleton';
+import type { UploadQueue } from '../../services/uploads/UploadQueue';
+import { useUploadQueue } from './useUploadQueue';
+
+interface QueueLoaderProps {
+  children(queue: UploadQueue): ReactElement;
+}
+
+/** Shows a loading or failed page until the queue is open. */
+export function QueueLoader({ children }: QueueLoaderProps): ReactElement {
+  const { t } = useTranslation();
+  const { data: queue, error, refetch } = useUploadQueue();
+  if (queue) {
+    return children(queue);
+  }
+  return (
+    <Page title={t('features.upload-documents')}>
+      {error ? <ErrorState error={error} onRetry={() => void refetch()} /> : <Skeleton />}
+    </Page>
+  );
+}
