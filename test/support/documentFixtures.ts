@@ -12,7 +12,11 @@ interface PdfOptions {
 
 const BASE_PHOTO_WIDTH = 600;
 
-export async function createPdf({ pageCount = 1, paddingBytes = 0, ...passwords }: PdfOptions = {}) {
+export async function createPdf({
+  pageCount = 1,
+  paddingBytes = 0,
+  ...passwords
+}: PdfOptions = {}) {
   const document = await PDFDocument.create();
   for (let pageNumber = 1; pageNumber <= pageCount; pageNumber += 1) {
     document.addPage().drawText(`Statement, page ${pageNumber}`, { x: 60, y: 760 });

@@ -15,7 +15,13 @@ interface SourceButtonProps {
   onPress(): void;
 }
 
-export function SourceButton({ icon, label, isBusy, isDisabled, onPress }: SourceButtonProps): ReactElement {
+export function SourceButton({
+  icon,
+  label,
+  isBusy,
+  isDisabled,
+  onPress,
+}: SourceButtonProps): ReactElement {
   const palette = usePalette();
   const { isStacked } = useTextLayout();
   return (
@@ -24,12 +30,26 @@ export function SourceButton({ icon, label, isBusy, isDisabled, onPress }: Sourc
       aria-busy={isBusy}
       disabled={isDisabled}
       onPress={onPress}
-      style={[styles.button, isStacked ? styles.row : styles.tile, { backgroundColor: palette.brandTint }]}
+      style={[
+        styles.button,
+        isStacked ? styles.row : styles.tile,
+        { backgroundColor: palette.brandTint },
+      ]}
     >
       <View aria-hidden style={styles.icon}>
-        {isBusy ? <ActivityIndicator color={palette.brand} /> : <Icon name={icon} size={22} color="brand" />}
+        {isBusy ? (
+          <ActivityIndicator color={palette.brand} />
+        ) : (
+          <Icon name={icon} size={22} color="brand" />
+        )}
       </View>
-      <AppText variant="label" weight="semibold" color="brand" align={isStacked ? 'start' : 'center'} style={styles.label}>
+      <AppText
+        variant="label"
+        weight="semibold"
+        color="brand"
+        align={isStacked ? 'start' : 'center'}
+        style={styles.label}
+      >
         {label}
       </AppText>
     </Touchable>

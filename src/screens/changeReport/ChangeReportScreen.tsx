@@ -26,10 +26,15 @@ function ChangeQuestions(): ReactElement {
           control={control}
           name="type"
           label={t('changeReport.typeLabel')}
-          options={CHANGE_TYPES.map((value) => ({ value, label: t(`changeReport.types.${value}`) }))}
+          options={CHANGE_TYPES.map((value) => ({
+            value,
+            label: t(`changeReport.types.${value}`),
+          }))}
         />
       </Card>
-      {type === '' ? <OtherChangesCard /> : (
+      {type === '' ? (
+        <OtherChangesCard />
+      ) : (
         <>
           <Card key={type} style={styles.questions}>
             {listActiveQuestions(type, answers).map((question) => (

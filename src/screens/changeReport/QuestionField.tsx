@@ -31,7 +31,12 @@ export function QuestionField({ question }: { question: Question }): ReactElemen
     }
     case 'name':
       return (
-        <FormTextField {...fieldProps} autoCapitalize="words" autoComplete="off" autoCorrect={false} />
+        <FormTextField
+          {...fieldProps}
+          autoCapitalize="words"
+          autoComplete="off"
+          autoCorrect={false}
+        />
       );
     case 'paragraph':
       return <FormTextField {...fieldProps} multiline />;

@@ -1,4 +1,4 @@
-import type { PropsWithChildren, ReactElement } from 'react';
+import { useRef, type PropsWithChildren, type ReactElement } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/AppText';
@@ -20,11 +20,24 @@ interface UploadFormPageProps extends PropsWithChildren {
 }
 
 /** The pages and details of an upload. Its button stays enabled offline, because it only queues. */
-export function UploadFormPage({ title, form, onSubmit, children }: UploadFormPageProps): ReactElement {
+export function UploadFormPage({
+  title,
+  form,
+  onSubmit,
+  children,
+}: UploadFormPageProps): ReactElement {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const isCapturing = useIsCapturing();
-  const { isSubmitting, isSubmitSuccessful } = form.formState;
+  const hasSubmitted = useRef(false);
+
+  function submitOnce(content: UploadContent): void {
+    if (!hasSubmitted.current) {
+      hasSubmitted.current = true;
+      onSubmit(content);
+    }
+  }
+
   const footer = (
     <>
       {!isOnline && (
@@ -34,8 +47,8 @@ export function UploadFormPage({ title, form, onSubmit, children }: UploadFormPa
       )}
       <Button
         label={t('uploads.form.send')}
-        isDisabled={isCapturing || isSubmitting || isSubmitSuccessful}
-        onPress={form.handleSubmit((content) => onSubmit(content))}
+        isDisabled={isCapturing}
+        onPress={form.handleSubmit(submitOnce)}
       />
     </>
   );
@@ -61,7 +74,9 @@ export function UploadFormPage({ title, form, onSubmit, children }: UploadFormPa
             autoCorrect={false}
           />
           <ReceiptChooser
-            onChoose={(reference) => form.setValue('linkedRef', reference, { shouldValidate: true })}
+            onChoose={(reference) =>
+              form.setValue('linkedRef', reference, { shouldValidate: true })
+            }
           />
         </Card>
         {children}

@@ -40,7 +40,10 @@ function UploadList({ queue }: { queue: UploadQueue }): ReactElement {
   // The draft can change only while another screen has the focus.
   const hasDraft = useIsFocused() && readDraft(account, '/document-uploads') !== undefined;
 
-  function describeCard(summary: UploadSummary, time: Timestamp): { title: string; subtitle: string } {
+  function describeCard(
+    summary: UploadSummary,
+    time: Timestamp,
+  ): { title: string; subtitle: string } {
     const subtitle = `${formatPageCount(t, summary.documents)} · ${formatTimestamp(time, 'medium')}`;
     return { title: getUploadTitle(t, summary), subtitle };
   }

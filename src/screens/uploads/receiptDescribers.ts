@@ -17,7 +17,11 @@ function addViewerLink<Summary>(
     const params = { title: description.title, files: summary.documents };
     return {
       ...description,
-      link: { icon: 'eye', title: t('pages.viewSent'), destination: { name: 'FileViewer', params } },
+      link: {
+        icon: 'eye',
+        title: t('pages.viewSent'),
+        destination: { name: 'FileViewer', params },
+      },
     };
   };
 }

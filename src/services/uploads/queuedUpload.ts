@@ -52,5 +52,8 @@ export function describeFailedTry(upload: QueuedUpload, error: unknown): Partial
 /** 2 s, doubling with each failed try, and never shorter than the server's Retry-After. */
 export function getRetryDelayMs(failedTryCount: number, error: unknown): number {
   const retryAfterSeconds = error instanceof ApiError ? error.details.retryAfterSeconds : undefined;
-  return Math.max(FIRST_RETRY_DELAY_MS * 2 ** (failedTryCount - 1), (retryAfterSeconds ?? 0) * 1000);
+  return Math.max(
+    FIRST_RETRY_DELAY_MS * 2 ** (failedTryCount - 1),
+    (retryAfterSeconds ?? 0) * 1000,
+  );
 }

@@ -48,7 +48,11 @@ export function PageRow({ document, label, ...props }: PageRowProps): ReactEleme
             onPress={() => props.onMove(1)}
           />
           <View style={styles.fill} />
-          <IconButton icon="trash-2" label={t('pages.remove', { label })} onPress={props.onRemove} />
+          <IconButton
+            icon="trash-2"
+            label={t('pages.remove', { label })}
+            onPress={props.onRemove}
+          />
         </View>
       </View>
     </View>
