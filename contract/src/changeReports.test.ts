@@ -47,7 +47,12 @@ test('a separation requires three more answers', () => {
 });
 
 test('answers to questions that do not apply are removed', () => {
-  const answers = { ...workAnswers, workChange: 'stoppedWork', weeklyHours: 'x', partnerName: 'Sam' };
+  const answers = {
+    ...workAnswers,
+    workChange: 'stoppedWork',
+    weeklyHours: 'x',
+    partnerName: 'Sam',
+  };
 
   expect(validateReport('work', answers)).toHaveProperty('value.answers', {
     worker: 'me',
@@ -63,22 +68,30 @@ test('typed pay becomes cents', () => {
   expect(result).toHaveProperty('value.answers.fortnightlyPayCents', 120_050);
 });
 
-test.each(['37.5', ' 37,5 ', '٣٧٫٥', '３７.５', 37.5])('weekly hours %j become 37.5', (weeklyHours) => {
-  const result = validateReport('work', { ...workAnswers, weeklyHours });
+test.each(['37.5', ' 37,5 ', '٣٧٫٥', '３７.５', 37.5])(
+  'weekly hours %j become 37.5',
+  (weeklyHours) => {
+    const result = validateReport('work', { ...workAnswers, weeklyHours });
 
-  expect(result).toHaveProperty('value.answers.weeklyHours', 37.5);
-});
+    expect(result).toHaveProperty('value.answers.weeklyHours', 37.5);
+  },
+);
 
-test.each(['', '169', '-1', '1e2', 'twenty', null])('weekly hours %j are refused', (weeklyHours) => {
-  expect(listViolations('work', { ...workAnswers, weeklyHours })).toEqual([
-    { field: 'answers.weeklyHours', key: 'changeReport.quantityRange', params: { maximum: 168 } },
-  ]);
-});
+test.each(['', '169', '-1', '1e2', 'twenty', null])(
+  'weekly hours %j are refused',
+  (weeklyHours) => {
+    expect(listViolations('work', { ...workAnswers, weeklyHours })).toEqual([
+      { field: 'answers.weeklyHours', key: 'changeReport.quantityRange', params: { maximum: 168 } },
+    ]);
+  },
+);
 
 test('a relationship change cannot be dated tomorrow', () => {
   const answers = { relationshipChange: 'partnered', changeDate: '2027-01-09', partnerName: 'Sam' };
 
-  expect(listViolations('relationship', answers)).toMatchObject([{ key: 'changeReport.futureDate' }]);
+  expect(listViolations('relationship', answers)).toMatchObject([
+    { key: 'changeReport.futureDate' },
+  ]);
 });
 
 test('a work change cannot be dated more than 12 months ahead', () => {

@@ -1,8 +1,9 @@
+import { MEGABYTE } from './files';
 import type { MessageKey, MessageParams } from './validation/messages';
 
 export const MAX_PAGE_COUNT = 10;
 export const MAX_PAGE_MEGABYTES = 2;
-export const MAX_PAGE_BYTES: number = MAX_PAGE_MEGABYTES * 1024 * 1024;
+export const MAX_PAGE_BYTES: number = MAX_PAGE_MEGABYTES * MEGABYTE;
 
 /** A document that cannot be captured or sent. Retrying with the same document cannot succeed. */
 export class DocumentError extends Error {

@@ -31,7 +31,7 @@ test('a separation is reported, and the form points to 1800RESPECT', async ({ pa
   await phone.signInNewFamily();
   await phone.pressButton('Report a change');
   await checkScreen(page, 'change-report-start');
-  await chooseType(phone, 'My relationship');
+  await chooseType(phone, 'Relationship');
   await chooseAnswer(phone, 'What happened?', 'I separated from my partner');
   await checkScreen(page, 'change-report-relationship');
   await phone.pickDate('Date of the change', '2026-01-05');

@@ -11,7 +11,8 @@ export type FaultyNetwork = Awaited<ReturnType<typeof startFaultyNetwork>>;
 export async function startFaultyNetwork(serverUrl: string) {
   const state = {
     isOffline: false,
-    chooseFault: (_route: string): NetworkFault | undefined => undefined,
+    hangingRequestCount: 0,
+    chooseFault: (() => undefined) as (route: string) => NetworkFault | undefined,
     /** `METHOD /path` of every request that the server answered. */
     answeredRoutes: [] as string[],
   };
@@ -25,6 +26,7 @@ export async function startFaultyNetwork(serverUrl: string) {
     }
     const fault = state.chooseFault(route);
     if (fault === 'hang') {
+      state.hangingRequestCount += 1;
       return;
     }
     const upstream = sendRequest(serverUrl + url, { method, headers }, (upstreamResponse) => {

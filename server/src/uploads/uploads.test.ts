@@ -131,16 +131,19 @@ test.each([' adv 7k4m 29qd ', 'ADV – 7K4M – ٢٩QD', 'ＡＤＶ-7K4M-29QD'])
 test.each([
   ['an accepted', 'none', 200],
   ['a rejected', 'reject', 404],
-] as const)('after 7 days, a page of %s upload (fault %s) answers %i', async (_name, fault, expectedStatus) => {
-  const customer = await registerWithFiles(await createPagePhoto());
-  await backend.setFault(customer.crn, fault);
-  await customer.postWithDocuments('/document-uploads');
+] as const)(
+  'after 7 days, a page of %s upload (fault %s) answers %i',
+  async (_name, fault, expectedStatus) => {
+    const customer = await registerWithFiles(await createPagePhoto());
+    await backend.setFault(customer.crn, fault);
+    await customer.postWithDocuments('/document-uploads');
 
-  await runFileCleanUp(backend, 8);
+    await runFileCleanUp(backend, 8);
 
-  const { status } = await customer.fileClient.getFile(customer.documents[0].fileKey);
-  expect(status).toBe(expectedStatus);
-});
+    const { status } = await customer.fileClient.getFile(customer.documents[0].fileKey);
+    expect(status).toBe(expectedStatus);
+  },
+);
 
 test('a change report needs no documents', async () => {
   const { api } = await registerWithFiles();

@@ -1,18 +1,14 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { getAgencyDate } from '../../../dev/agency/family';
 import type { TestSelection } from '../../../test/support/device/captureCapabilities';
 import type { TestDevice } from '../../../test/support/device/createTestDevice';
 import { createPagePhoto, createPdf } from '../../../test/support/documentFixtures';
+import { pressWhenEnabled } from '../../../test/support/formSteps';
 import { backend, renderFeature } from '../../../test/support/renderApp';
-import { getAgencyDate } from '../../../dev/agency/family';
-
-async function pressButton(name: string | RegExp) {
-  const button = await screen.findByRole('button', { name, disabled: false });
-  await act(async () => fireEvent.press(button));
-}
 
 async function addFiles(device: TestDevice, buttonName: string, ...files: TestSelection[]) {
   device.pickers.setSelection(...files);
-  await pressButton(buttonName);
+  await pressWhenEnabled(buttonName);
 }
 
 async function takePhoto(device: TestDevice) {
@@ -22,7 +18,7 @@ async function takePhoto(device: TestDevice) {
 
 async function renderNewUpload() {
   const app = await renderFeature('upload-documents', 'empty');
-  await pressButton('New upload');
+  await pressWhenEnabled('New upload');
   return app;
 }
 
@@ -30,7 +26,7 @@ async function renderRefusedUpload() {
   const { crn, device } = await renderNewUpload();
   await backend.setFault(crn, 'reject');
   await takePhoto(device);
-  await pressButton('Send documents');
+  await pressWhenEnabled('Send documents');
   await screen.findByText('Failed');
 }
 
@@ -38,10 +34,10 @@ async function renderBirthProofReview() {
   const app = await renderFeature('newborn', 'empty');
   fireEvent.changeText(await screen.findByLabelText('Baby’s full name'), '李明');
   fireEvent.changeText(screen.getByLabelText('Claim reference'), 'CLM-2041');
-  await pressButton(/^Date of birth/);
+  await pressWhenEnabled(/^Date of birth/);
   fireEvent.changeText(screen.getByLabelText('Date picker'), getAgencyDate());
   await takePhoto(app.device);
-  await pressButton('Review details');
+  await pressWhenEnabled('Review details');
   return app;
 }
 
@@ -87,10 +83,19 @@ test('a double tap on "Send documents" queues one upload', async () => {
   expect(screen.getAllByText(/^1 page ·/)).toHaveLength(1);
 });
 
+test('a submitted upload is announced', async () => {
+  const { device } = await renderNewUpload();
+  await takePhoto(device);
+
+  await pressWhenEnabled('Send documents');
+
+  expect(await screen.findByText('Documents sent')).toBeOnTheScreen();
+});
+
 test('a refused upload opens for editing with its pages', async () => {
   await renderRefusedUpload();
 
-  await pressButton('Edit');
+  await pressWhenEnabled('Edit');
 
   expect(await screen.findByRole('heading', { name: 'Edit upload' })).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Check Page 1' })).toBeOnTheScreen();
@@ -99,18 +104,18 @@ test('a refused upload opens for editing with its pages', async () => {
 test('a removed upload leaves the list', async () => {
   await renderRefusedUpload();
 
-  await pressButton('Remove');
-  await pressButton('Remove upload');
+  await pressWhenEnabled('Remove');
+  await pressWhenEnabled('Remove upload');
 
   expect(await screen.findByText('No documents sent yet')).toBeOnTheScreen();
 });
 
 test('the relationship form dials 1800RESPECT', async () => {
   const { device } = await renderFeature('report-change', 'empty');
-  await pressButton('What has changed?, Choose one');
-  await pressButton('Done');
+  await pressWhenEnabled('What has changed?, Choose one');
+  await pressWhenEnabled('Done');
 
-  await pressButton('Call this number');
+  await pressWhenEnabled('Call this number');
 
   expect(device.links.openedUrls).toEqual(['tel:1800737732']);
 });
@@ -119,11 +124,11 @@ test('"Try again" does not upload the proof of birth again', async () => {
   const { crn, device } = await renderBirthProofReview();
   const uploadFile = jest.spyOn(device.transfers, 'uploadFile');
   await backend.setFault(crn, 'down');
-  await pressButton('Send proof of birth');
+  await pressWhenEnabled('Send proof of birth');
   await screen.findByRole('button', { name: 'Try again' });
   await backend.setFault(crn, 'none');
 
-  await pressButton('Try again');
+  await pressWhenEnabled('Try again');
 
   await screen.findByText('Proof of birth sent');
   expect(uploadFile).toHaveBeenCalledTimes(1);
@@ -131,7 +136,7 @@ test('"Try again" does not upload the proof of birth again', async () => {
 
 test('a sent proof of birth leaves no draft', async () => {
   const { device } = await renderBirthProofReview();
-  await pressButton('Send proof of birth');
+  await pressWhenEnabled('Send proof of birth');
   await screen.findByText('Proof of birth sent');
 
   await act(async () => device.links.emit('bluewren://newborn'));

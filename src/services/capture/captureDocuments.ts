@@ -1,10 +1,5 @@
-import {
-  DocumentError,
-  isPdf,
-  MAX_PAGE_BYTES,
-  MAX_PAGE_COUNT,
-  MAX_PAGE_MEGABYTES,
-} from '@bluewren/contract/documentPages';
+import { DocumentError, isPdf } from '@bluewren/contract/documentPages';
+import { MAX_FILE_BYTES, MEGABYTE } from '@bluewren/contract/files';
 import type { CaptureCapabilities, PickedFile, Pickers } from '../../device/capture';
 import { preparePhoto } from './preparePhoto';
 
@@ -42,8 +37,8 @@ async function pickFiles(
 }
 
 function assertPdfSize(sizeBytes: number): void {
-  if (sizeBytes > MAX_PAGE_COUNT * MAX_PAGE_BYTES) {
-    throw new DocumentError('capture.pdfTooLarge', { limit: MAX_PAGE_COUNT * MAX_PAGE_MEGABYTES });
+  if (sizeBytes > MAX_FILE_BYTES) {
+    throw new DocumentError('capture.pdfTooLarge', { limit: MAX_FILE_BYTES / MEGABYTE });
   }
 }
 

@@ -47,7 +47,7 @@ describe('interruptions', () => {
     const phone = await UploadPhone.start(backend);
     setPageFault(phone, 3, 'hang');
     await phone.queuePhotos(4);
-    await expect.poll(() => phone.queue.store.getState().transfer?.progress.pageNumber).toBe(3);
+    await expect.poll(() => phone.network.hangingRequestCount).toBe(1);
 
     phone.services.stop();
     setRouteFault(phone, PAGE_ROUTE, undefined);
@@ -173,7 +173,10 @@ describe('tries', () => {
 
     const { failure } = await phone.waitForFailure();
 
-    expect(failure).toEqual({ cause: 'refused', reason: expect.stringContaining('being reviewed') });
+    expect(failure).toEqual({
+      cause: 'refused',
+      reason: expect.stringContaining('being reviewed'),
+    });
     expect(phone.retryDelaysMs).toEqual([]);
   });
 

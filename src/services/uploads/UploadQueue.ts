@@ -20,6 +20,8 @@ export interface QueueState {
   /** Oldest first. A submitted upload leaves the queue and becomes a receipt. */
   uploads: QueuedUpload[];
   transfer: { uploadId: string; progress: UploadProgress } | null;
+  /** The reference that an upload last received since the app started. */
+  latestReference: string | null;
 }
 
 /** Calls `callback` after `delayMs`, and returns a function that cancels the call. */
@@ -45,7 +47,11 @@ export class UploadQueue {
     private readonly scheduleRetry: ScheduleRetry,
   ) {
     const uploads = storage.readUploads(account.customerId);
-    this.store = createStore<QueueState>(() => ({ uploads, transfer: null }));
+    this.store = createStore<QueueState>(() => ({
+      uploads,
+      transfer: null,
+      latestReference: null,
+    }));
     const unsubscribe = services.connectivity.store.subscribe(() => this.sendNextUpload());
     account.closeSignal.addEventListener('abort', () => {
       unsubscribe();
@@ -172,6 +178,7 @@ export class UploadQueue {
       const { files } = this.services.device;
       const { documents } = receipt.summary as { documents: SentDocument[] };
       this.saveUploads(() => uploads.filter((entry) => entry !== upload));
+      this.store.setState({ latestReference: receipt.reference });
       await cacheSentDocuments(files, this.account, upload.content.documents, documents);
     }
   }

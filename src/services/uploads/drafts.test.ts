@@ -6,7 +6,10 @@ import { createDraftFileKeys } from './drafts';
 
 function findFileKeyAfter(dayCount: number) {
   const { storage, clock } = createTestDevice();
-  const account = { store: new JsonStore(storage.openStore('account')), clock } as unknown as Account;
+  const account = {
+    store: new JsonStore(storage.openStore('account')),
+    clock,
+  } as unknown as Account;
   createDraftFileKeys(account, '/birth-proofs').saveFileKey('uploads/page.jpg', 'file-key');
   clock.offsetMs = dayCount * 24 * 60 * 60_000;
   return createDraftFileKeys(account, '/birth-proofs').findFileKey('uploads/page.jpg');

@@ -2,6 +2,7 @@ import type { SentDocument, WithDocuments } from '@bluewren/contract/documents';
 import type Joi from 'joi';
 import { useEffect, useState, type PropsWithChildren, type ReactElement } from 'react';
 import { FormProvider, useWatch } from 'react-hook-form';
+import { useIsCapturing } from '../../../components/capture/SourceChooser';
 import { Card } from '../../../components/Card';
 import { SubmissionForm } from '../../../components/form/SubmissionForm';
 import type { SummaryRow } from '../../../components/form/SummaryRows';
@@ -43,6 +44,7 @@ export function DocumentForm<Details>({
   const services = useServices();
   const account = useAccount();
   const today = useAgencyToday();
+  const isCapturing = useIsCapturing();
   const [defaultValues] = useState(() => readDraft(account, path) ?? emptyFields);
   const [uploadProgress, setUploadProgress] = useState<UploadProgress | null>(null);
   const submission = useSubmissionForm<DraftFields, WithDocuments<Details, LocalDocument>>({
@@ -81,6 +83,7 @@ export function DocumentForm<Details>({
         {...formProps}
         // Every edit is saved, so leaving the form loses nothing and needs no confirmation.
         submission={{ ...submission, initialFields: fields }}
+        isReviewDisabled={isCapturing}
         renderReviewNote={() =>
           progress.status === 'sending' &&
           uploadProgress && (
