@@ -43,6 +43,22 @@ test('changes the language from Welcome', async ({ page, phone }) => {
   await expect(phone.getButton('Thiết lập')).toBeVisible();
 });
 
+test('opens each registration help link at its answer', async ({ page, phone }) => {
+  await phone.pressButton('Set up');
+
+  for (const [linkName, expectedQuestion] of [
+    [/^Not registered online yet/, 'I’m not registered online yet'],
+    [/^Where is my number/, 'Where is my customer reference number?'],
+    [/^Forgot your password/, 'I forgot my password'],
+  ] as const) {
+    await phone.pressButton(linkName);
+    await expect(
+      page.getByRole('button', { name: expectedQuestion, expanded: true }),
+    ).toBeInViewport();
+    await phone.pressButton('Back');
+  }
+});
+
 test('groups the CRN as it is typed', async ({ phone }) => {
   await phone.pressButton('Set up');
 
@@ -123,6 +139,18 @@ for (const [faultMode, expectedTitle] of [
     await expect(phone.getHeading('Create a PIN')).toBeVisible();
   });
 }
+
+test('states the wait when the server’s limit is reached', async ({ page, phone, backend }) => {
+  const login = await backend.createFamily('empty');
+  for (let index = 0; index < 10; index += 1) {
+    await backend.publicApi.post('/auth/register', { crn: login.crn, password: 'wrong' });
+  }
+  await phone.pressButton('Set up');
+
+  await phone.submitRegistration(login);
+
+  await expect(page.getByRole('alert')).toContainText('Try again in 15 minutes.');
+});
 
 test('disables registration while offline', async ({ phone }) => {
   await phone.pressButton('Set up');
