@@ -1,6 +1,7 @@
 import type { AgencyContacts, AgencyStatus } from '@bluewren/contract/help';
 import { AgencyRejection } from '../AgencyRejection';
 import type { AgencyFeature } from '../feature';
+import { sampleFamilies } from '../sampleFamilies';
 
 interface StatusControl extends Partial<AgencyStatus> {
   /** Makes `/status` and `/contacts` respond with HTTP 503. */
@@ -34,11 +35,15 @@ const sampleContacts: AgencyContacts = {
 };
 
 export const helpFeature: AgencyFeature = {
-  registerRoutes(app) {
+  registerRoutes(app, { store }) {
     let control: StatusControl = {};
 
     async function rejectIfDown(): Promise<void> {
-      if (control.isDown) {
+      // The dev menu sets faults on the sample families, and the connection check follows them.
+      const isSampleFamilyDown = Object.values(sampleFamilies).some(
+        ({ crn }) => store.findFamily(crn)?.faultMode === 'down',
+      );
+      if (control.isDown || isSampleFamilyDown) {
         throw new AgencyRejection('Service unavailable', 503);
       }
     }

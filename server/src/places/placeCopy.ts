@@ -32,7 +32,10 @@ async function replacePlaces(transaction: Database, places: Place[]): Promise<vo
 }
 
 /** Replaces the copy with the gateway's places. Of concurrent calls, the last to start wins. */
-export async function refreshPlaceCopy({ database, gateway }: ServerContext): Promise<void> {
+export async function refreshPlaceCopy({
+  database,
+  gateway,
+}: Pick<ServerContext, 'database' | 'gateway'>): Promise<void> {
   const { version } = await database
     .updateTable('place_copy')
     .set({ version: sql`version + 1` })

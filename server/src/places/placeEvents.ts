@@ -4,7 +4,9 @@ import { enqueueJob } from '../jobs/job';
 import { refreshPlaceCopy, refreshPlacesJob } from './placeCopy';
 
 /** Resolves when every server process serves the new places, or a retry has been queued. */
-export async function handlePlacesChanged(context: ServerContext): Promise<void> {
+export async function handlePlacesChanged(
+  context: Pick<ServerContext, 'database' | 'gateway' | 'logger'>,
+): Promise<void> {
   try {
     await refreshPlaceCopy(context);
   } catch (error) {

@@ -1,26 +1,23 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { pressWhenEnabled } from '../../../test/support/formSteps';
 import { renderApp, renderFeature } from '../../../test/support/renderApp';
-
-async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
 
 test('opens the linked answer from Registration, with the gateway’s address', async () => {
   const { device } = await renderApp();
-  await pressButton('Set up');
-  await pressButton(/Not registered online yet/);
+  await pressWhenEnabled('Set up');
+  await pressWhenEnabled(/Not registered online yet/);
 
-  await pressButton('Register online');
+  await pressWhenEnabled('Register online');
 
   expect(device.links.openedUrls).toEqual(['https://agency.example.com/register']);
 });
 
 test('offers no signed-in screen before set-up', async () => {
   await renderApp();
-  await pressButton('Help');
+  await pressWhenEnabled('Help');
   await screen.findByText('Families line');
 
-  await pressButton('Did my form go through?');
+  await pressWhenEnabled('Did my form go through?');
 
   expect(screen.getByText(/a form is never counted twice/)).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: 'Go to Receipts' })).toBeNull();
@@ -28,9 +25,9 @@ test('offers no signed-in screen before set-up', async () => {
 
 test('opens the screen that an answer refers to', async () => {
   await renderFeature('help', 'empty');
-  await pressButton('I’m not getting notifications');
+  await pressWhenEnabled('I’m not getting notifications');
 
-  await pressButton('Go to Settings');
+  await pressWhenEnabled('Go to Settings');
 
   expect(await screen.findByRole('heading', { name: 'Settings' })).toBeOnTheScreen();
 });
@@ -48,7 +45,7 @@ test('filters the questions by category', async () => {
 test('dials a phone line', async () => {
   const { device } = await renderFeature('help', 'empty');
 
-  await pressButton(/^Call Families line/);
+  await pressWhenEnabled(/^Call Families line/);
 
   expect(device.links.openedUrls).toEqual(['tel:1800160401']);
 });
@@ -57,7 +54,7 @@ test('copies the number on a device that has no dialler', async () => {
   const { device } = await renderFeature('help', 'empty');
   device.links.openUrl = () => Promise.reject(new Error('No application handles tel: URLs.'));
 
-  await pressButton(/^Call Families line/);
+  await pressWhenEnabled(/^Call Families line/);
   await screen.findByText(/so we copied it for you/);
 
   expect(device.system.copiedTexts).toEqual(['1800 160 401']);
@@ -66,7 +63,7 @@ test('copies the number on a device that has no dialler', async () => {
 test('runs the connection check when it opens', async () => {
   await renderFeature('help', 'empty');
 
-  await pressButton(/Check my connection/);
+  await pressWhenEnabled(/Check my connection/);
 
   expect(await screen.findAllByText('Working')).toHaveLength(3);
 });

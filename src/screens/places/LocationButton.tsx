@@ -1,12 +1,13 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
+import { IconCircle } from '../../components/IconCircle';
 import { Notice } from '../../components/Notice';
-import { RowContent } from '../../components/RowContent';
 import { Touchable } from '../../components/Touchable';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useDevice } from '../../hooks/useServices';
+import { useTextLayout } from '../../hooks/useTextLayout';
 import { MIN_TOUCH_SIZE } from '../../theme/metrics';
 import { usePalette } from '../../theme/theme';
 import type { PositionStatus } from './usePositionRequest';
@@ -21,18 +22,23 @@ export function LocationButton({ status, onPress }: LocationButtonProps): ReactE
   const { t } = useTranslation();
   const { links } = useDevice();
   const palette = usePalette();
+  const { isStacked } = useTextLayout();
   const isPending = status === 'pending';
   const failure = status === 'denied' || status === 'unavailable' ? status : undefined;
   useAnnouncement(failure && t(`places.location.${failure}.title`));
   return (
     <>
-      <Touchable aria-busy={isPending} disabled={isPending} onPress={onPress} style={styles.target}>
-        <RowContent
-          icon="navigation"
-          title={t(isPending ? 'places.location.pending' : 'places.location.use')}
-          subtitle={t('places.location.reason')}
-          trailing={isPending && <ActivityIndicator aria-hidden color={palette.brand} />}
-        />
+      <Touchable aria-busy={isPending} disabled={isPending} onPress={onPress} style={styles.button}>
+        {!isStacked && <IconCircle icon="navigation" />}
+        <View style={styles.text}>
+          <AppText weight="semibold" color="brand" style={isStacked && styles.linkText}>
+            {t(isPending ? 'places.location.pending' : 'places.location.use')}
+          </AppText>
+          <AppText variant="label" color="mutedText">
+            {t('places.location.reason')}
+          </AppText>
+        </View>
+        {isPending && <ActivityIndicator aria-hidden color={palette.brand} />}
       </Touchable>
       {failure && (
         <Notice
@@ -41,7 +47,7 @@ export function LocationButton({ status, onPress }: LocationButtonProps): ReactE
           message={t(`places.location.${failure}.message`)}
         >
           {failure === 'denied' && (
-            <Touchable onPress={() => links.openAppSettings()} style={[styles.target, styles.link]}>
+            <Touchable onPress={() => links.openAppSettings()} style={styles.link}>
               <AppText variant="label" weight="semibold" color="warning" style={styles.linkText}>
                 {t('common.openSettings')}
               </AppText>
@@ -54,7 +60,9 @@ export function LocationButton({ status, onPress }: LocationButtonProps): ReactE
 }
 
 const styles = StyleSheet.create({
-  target: { minHeight: MIN_TOUCH_SIZE, justifyContent: 'center' },
-  link: { marginBottom: -12 },
+  button: { minHeight: MIN_TOUCH_SIZE, flexDirection: 'row', alignItems: 'center', gap: 12 },
+  text: { flex: 1 },
+  // The touch target extends into the notice's bottom padding.
+  link: { paddingVertical: 14, marginBottom: -12 },
   linkText: { textDecorationLine: 'underline' },
 });

@@ -8,7 +8,7 @@ import { ListCard } from '../../components/ListCard';
 import { Pill } from '../../components/Pill';
 import { useTextLayout } from '../../hooks/useTextLayout';
 import { NumberPin } from './markers';
-import { describeDistance, formatAddress } from './placeText';
+import { describeDistance, formatShortAddress } from './placeText';
 
 interface PlaceCardProps {
   place: NearbyPlace;
@@ -25,7 +25,7 @@ export function PlaceCard({ place, pinNumber, onPress }: PlaceCardProps): ReactE
       <View style={[styles.text, !isStacked && styles.fill]}>
         <AppText weight="semibold">{place.name}</AppText>
         <AppText variant="label" color="mutedText">
-          {formatAddress(place)}
+          {formatShortAddress(place)}
         </AppText>
         {place.hours !== null && (
           <AppText variant="label" color="mutedText">

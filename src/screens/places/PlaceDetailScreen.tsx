@@ -10,17 +10,17 @@ import type { ScreenProps } from '../../navigation/types';
 import { fitRegion } from '../../services/places/mapRegion';
 import { MapPanel } from './MapPanel';
 import { NumberPin } from './markers';
-import { formatAddress } from './placeText';
+import { getAddressLines } from './placeText';
 
 export function PlaceDetailScreen({ route }: ScreenProps<'PlaceDetail'>): ReactElement {
   const { place, pinNumber } = route.params;
   const { t } = useTranslation();
   const { system } = useDevice();
   const showToast = useToast();
-  const address = formatAddress(place);
+  const addressLines = getAddressLines(place);
 
   function copyAddress(): void {
-    system.copyText(address);
+    system.copyText(addressLines.join(', '));
     showToast(t('places.detail.copied'));
   }
 
@@ -33,12 +33,16 @@ export function PlaceDetailScreen({ route }: ScreenProps<'PlaceDetail'>): ReactE
       <MapPanel
         isInteractive
         label={t('places.detail.map', { name: place.name })}
-        height={240}
+        height={300}
         region={fitRegion([place])}
         markers={[{ id: place.id, position: place, view: <NumberPin pinNumber={pinNumber} /> }]}
       />
       <Card>
-        <RowContent icon="map-pin" title={t('places.detail.address')} subtitle={address} />
+        <RowContent
+          icon="map-pin"
+          title={t('places.detail.address')}
+          subtitle={addressLines.join('\n')}
+        />
         <RowContent
           icon="clock"
           title={t('places.detail.hours')}

@@ -60,7 +60,9 @@ export function PlaceResults({
     );
   }
 
-  const positionTitle = t(hasCurrentPosition ? 'places.nearYou' : 'places.nearLastPosition');
+  const title = locality
+    ? t(locality.name ? 'places.near' : 'places.nearPostcode', { area: formatLocality(locality) })
+    : t(hasCurrentPosition ? 'places.nearYou' : 'places.nearLastPosition');
   return (
     <>
       <IncompleteListNotice skippedCount={skippedCount} />
@@ -71,10 +73,7 @@ export function PlaceResults({
         />
       ) : (
         <>
-          <ResultHeading
-            title={locality ? t('places.near', { area: formatLocality(locality) }) : positionTitle}
-            category={category}
-          />
+          <ResultHeading title={title} category={category} />
           <PlaceList places={items} phonePosition={'q' in area ? undefined : area} />
         </>
       )}

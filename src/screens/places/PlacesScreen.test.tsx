@@ -1,13 +1,10 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { pressWhenEnabled } from '../../../test/support/formSteps';
 import { renderFeature } from '../../../test/support/renderApp';
-
-async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
 
 async function searchText(text: string) {
   fireEvent.changeText(await screen.findByLabelText('Suburb or postcode'), text);
-  await pressButton('Search');
+  await pressWhenEnabled('Search');
 }
 
 test('shows the reason for location without asking for the permission', async () => {
@@ -22,7 +19,7 @@ test('sends the position rounded to two decimal places', async () => {
   const { account } = await renderFeature('service-centres', 'empty');
   const sendRequest = jest.spyOn(account.api, 'sendRequest');
 
-  await pressButton(/Use my location/);
+  await pressWhenEnabled(/Use my location/);
   await screen.findByText('Parramatta Service Centre');
 
   expect(sendRequest).toHaveBeenCalledWith({
@@ -35,8 +32,8 @@ test('offers the phone’s settings when location is denied', async () => {
   const { device } = await renderFeature('service-centres', 'empty');
   device.location.permission = 'denied';
 
-  await pressButton(/Use my location/);
-  await pressButton('Open phone settings');
+  await pressWhenEnabled(/Use my location/);
+  await pressWhenEnabled('Open phone settings');
 
   expect(device.links.openedUrls).toEqual(['app-settings:']);
 });
@@ -45,7 +42,7 @@ test('explains that the phone has no position', async () => {
   const { device } = await renderFeature('merchants', 'empty');
   device.location.position = null;
 
-  await pressButton(/Use my location/);
+  await pressWhenEnabled(/Use my location/);
 
   expect(await screen.findByText('We could not find your location')).toBeOnTheScreen();
 });
@@ -57,7 +54,7 @@ test('keeps a typed search when a slow position arrives after it', async () => {
     new Promise((resolve) => {
       resolvePosition = () => resolve({ lat: -33.82, lng: 151 });
     });
-  await pressButton(/Use my location/);
+  await pressWhenEnabled(/Use my location/);
   await searchText('Broome');
   await screen.findByText('Near Broome WA 6725');
 

@@ -25,7 +25,7 @@ const searchFormSchema = Joi.object<{ q: string }>({ q: searchTextSchema.require
 
 function PlaceFinder({ kind }: { kind: PlaceKind }): ReactElement {
   const { t } = useTranslation();
-  const { search, setSearch, record, categories } = usePlaceSearch(kind);
+  const { search, setArea, setCategory, record, categories } = usePlaceSearch(kind);
   const form = useValidatedForm({ schema: searchFormSchema, defaultValues: { q: '' } });
   const positionRequest = usePositionRequest({
     onPosition(position) {
@@ -37,7 +37,7 @@ function PlaceFinder({ kind }: { kind: PlaceKind }): ReactElement {
 
   function searchArea(area: SearchArea): void {
     Keyboard.dismiss();
-    setSearch({ ...search, kind, area });
+    setArea(area);
   }
 
   const submitForm = form.handleSubmit((area) => {
@@ -60,6 +60,7 @@ function PlaceFinder({ kind }: { kind: PlaceKind }): ReactElement {
         control={form.control}
         name="q"
         label={t('places.searchLabel')}
+        placeholder={t('places.searchExample')}
         autoCorrect={false}
         autoCapitalize="words"
         autoComplete="postal-code"
@@ -83,7 +84,7 @@ function PlaceFinder({ kind }: { kind: PlaceKind }): ReactElement {
             ...categories.map((category) => ({ value: category, label: category })),
           ]}
           value={search.category}
-          onChange={(category) => setSearch({ ...search, category })}
+          onChange={setCategory}
         />
       )}
       {search ? (

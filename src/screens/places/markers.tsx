@@ -7,7 +7,7 @@ export function NumberPin({ pinNumber }: { pinNumber: number }): ReactElement {
   const { brand, card } = usePalette();
   return (
     <View style={[styles.pin, { backgroundColor: brand, borderColor: card }]}>
-      <AppText variant="label" weight="bold" color="onBrand" maxFontSizeMultiplier={1.2}>
+      <AppText variant="barLabel" weight="bold" color="onBrand">
         {pinNumber}
       </AppText>
     </View>
@@ -27,9 +27,9 @@ export function PositionDot(): ReactElement {
 
 const styles = StyleSheet.create({
   pin: {
-    width: 32,
-    height: 32,
-    borderRadius: 16,
+    width: 30,
+    height: 30,
+    borderRadius: 15,
     borderWidth: 2,
     alignItems: 'center',
     justifyContent: 'center',

@@ -1,8 +1,12 @@
 import { formatLocality, type NearbyPlace, type Place } from '@bluewren/contract/places';
 import type { TFunction } from 'i18next';
 
-export function formatAddress({ address, suburb, state, postcode }: Place): string {
-  return [address, formatLocality({ name: suburb, state, postcode })].filter(Boolean).join(', ');
+export function getAddressLines({ address, suburb, state, postcode }: Place): string[] {
+  return [address, formatLocality({ name: suburb, state, postcode })].filter(Boolean);
+}
+
+export function formatShortAddress({ address, suburb }: Place): string {
+  return [address, suburb].filter(Boolean).join(', ');
 }
 
 /** Whole kilometres, because the origin of a search is accurate to about 1 km. */

@@ -1,4 +1,4 @@
-import type { PlaceKind, PlaceSearchResult } from '@bluewren/contract/places';
+import type { PlaceKind, PlaceSearchResult, SearchArea } from '@bluewren/contract/places';
 import { hashKey, skipToken, useQuery } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { useAccount } from '../../hooks/useAccount';
@@ -13,7 +13,8 @@ import {
 interface PlaceSearchState {
   /** Undefined until the first search. */
   search: PlaceSearch | undefined;
-  setSearch(search: PlaceSearch): void;
+  setArea(area: SearchArea): void;
+  setCategory(category: string | undefined): void;
   record: RecordState<PlaceSearchResult>;
   /** From the latest result, so that the filter stays in view while the next one loads. */
   categories: string[];
@@ -48,6 +49,11 @@ export function usePlaceSearch(kind: PlaceKind): PlaceSearchState {
     setIsRefreshing(false);
   }
 
-  const record = { data: saved?.data, saved, error: query.error, isRefreshing, refresh };
-  return { search, setSearch, record, categories };
+  return {
+    search,
+    setArea: (area) => setSearch((current) => ({ ...current, kind, area })),
+    setCategory: (category) => setSearch((current) => current && { ...current, category }),
+    record: { data: saved?.data, saved, error: query.error, isRefreshing, refresh },
+    categories,
+  };
 }

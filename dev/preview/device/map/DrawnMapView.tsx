@@ -1,7 +1,7 @@
 import type { Coordinates } from '@bluewren/contract/places';
 import { useState, type CSSProperties, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { MapRegion, MapViewProps } from '../../../../src/device/location';
+import type { MapMarker, MapRegion, MapViewProps } from '../../../../src/device/location';
 import { sampleLocalities } from '../../../agency/places/sampleLocalities';
 import { darkMapColors, lightMapColors } from './mapColors';
 import { StreetLayer } from './StreetLayer';
@@ -17,10 +17,13 @@ interface Offset {
   y: number;
 }
 
+interface Label extends Offset {
+  name: string;
+}
+
 /** Puts a locality's name below a marker at the same position. */
-const LABEL_OFFSET_Y = 27;
-/** In a wider region the names would overlap. */
-const MAX_LABELLED_SPAN_DEGREES = 0.25;
+const LABEL_OFFSET_Y = 23;
+const LABEL_CLEARANCE: Offset = { x: 52, y: 20 };
 
 function projectPosition({ lat, lng }: Coordinates, region: MapRegion, size: Size): Offset {
   const lngScale = Math.cos((region.lat * Math.PI) / 180);
@@ -32,6 +35,25 @@ function projectPosition({ lat, lng }: Coordinates, region: MapRegion, size: Siz
     x: (lng - region.lng) * lngScale * pixelsPerDegree,
     y: (region.lat - lat) * pixelsPerDegree,
   };
+}
+
+/** Positions the locality names, omitting any that would overlap a marker or another name. */
+function layOutLabels(markers: MapMarker[], region: MapRegion, size: Size): Label[] {
+  const markerOffsets = markers.map(({ position }) => projectPosition(position, region, size));
+  const labels: Label[] = [];
+  for (const locality of sampleLocalities) {
+    const { x, y } = projectPosition(locality, region, size);
+    const label = { name: locality.name, x, y: y + LABEL_OFFSET_Y };
+    const hasOverlap = [...markerOffsets, ...labels].some(
+      (other) =>
+        Math.abs(other.x - label.x) < LABEL_CLEARANCE.x &&
+        Math.abs(other.y - label.y) < LABEL_CLEARANCE.y,
+    );
+    if (!hasOverlap) {
+      labels.push(label);
+    }
+  }
+  return labels;
 }
 
 function getMarkerStyle({ x, y }: Offset, zIndex: number): CSSProperties {
@@ -50,7 +72,6 @@ function getMarkerStyle({ x, y }: Offset, zIndex: number): CSSProperties {
 export function DrawnMapView({ region, markers, isDark }: MapViewProps): ReactElement {
   const [size, setSize] = useState<Size>({ width: 350, height: 210 });
   const colors = isDark ? darkMapColors : lightMapColors;
-  const hasLabels = Math.max(region.latSpan, region.lngSpan) <= MAX_LABELLED_SPAN_DEGREES;
   return (
     <View style={StyleSheet.absoluteFill} onLayout={(event) => setSize(event.nativeEvent.layout)}>
       <svg
@@ -60,18 +81,11 @@ export function DrawnMapView({ region, markers, isDark }: MapViewProps): ReactEl
       >
         <StreetLayer seed={Math.round(region.lat * 10 + region.lng * 20)} colors={colors} />
         <g fill={colors.label} stroke={colors.land} strokeWidth={3} strokeLinejoin="round">
-          {hasLabels &&
-            sampleLocalities.map((locality, index) => (
-              <text
-                key={index}
-                {...projectPosition(locality, region, size)}
-                dy={LABEL_OFFSET_Y}
-                textAnchor="middle"
-                paintOrder="stroke"
-              >
-                {locality.name}
-              </text>
-            ))}
+          {layOutLabels(markers, region, size).map(({ name, x, y }) => (
+            <text key={`${x},${y}`} x={x} y={y} dy={4} textAnchor="middle" paintOrder="stroke">
+              {name}
+            </text>
+          ))}
         </g>
       </svg>
       {markers.map(({ id, position, view, onPress }, index) => (
