@@ -1,9 +1,19 @@
 import { systemClock } from './clock';
+import { isDatabaseUnavailable } from './database/errors';
 import { createLogger } from './logger';
 import { parseSettings } from './settings';
 import { startServer } from './startServer';
 
 const logger = createLogger('info');
+
+// graphile-worker does not await the query that saves a job's result. If that query loses its
+// connection, the job runs again when its lock expires, so the process can continue.
+process.on('unhandledRejection', (error) => {
+  if (!(error instanceof Error && isDatabaseUnavailable(error))) {
+    throw error;
+  }
+  logger.warn({ err: error }, 'Background query lost its connection');
+});
 
 try {
   const settings = parseSettings(process.env);

@@ -2,8 +2,11 @@ import { setTimeout as delay } from 'node:timers/promises';
 import { sql } from 'kysely';
 import pg from 'pg';
 import { expect, onTestFinished, test } from 'vitest';
+import { dropDatabase } from '../../dev/database';
 import { startMailSink } from '../../dev/mailSink';
-import { startTestBackend, type TestBackend } from '../support/testBackend';
+import { createBackendClient } from '../support/backendClient';
+import { startServerProcess } from '../support/serverProcess';
+import { createTestDatabase, startTestBackend, type TestBackend } from '../support/testBackend';
 
 const CUSTOMER_COUNT = 20;
 
@@ -17,6 +20,21 @@ async function countFailedJobs(backend: TestBackend) {
 
 function listRecipients(backend: TestBackend) {
   return backend.receivedMail.flatMap(({ to }) => to).sort();
+}
+
+async function queueMailWhileCuttingConnections(databaseUrl: string) {
+  const adminClient = new pg.Client(databaseUrl);
+  await adminClient.connect();
+  const message = { to: 'load@example.com', subject: 'Load', text: 'Load' };
+  for (let round = 0; round < 200; round += 1) {
+    await adminClient.query("select graphile_worker.add_job('send_mail', $1)", [message]);
+    await adminClient.query(`
+      select pg_terminate_backend(pid) from pg_stat_activity
+      where datname = current_database() and usename = current_user and pid <> pg_backend_pid()
+    `);
+    await delay(30);
+  }
+  await adminClient.end();
 }
 
 test('delivers each notice once after an SMTP outage', async () => {
@@ -35,24 +53,19 @@ test('delivers each notice once after an SMTP outage', async () => {
   await expect.poll(() => listRecipients(backend)).toEqual(expectedRecipients.sort());
 });
 
-test('still delivers notices after the job runner loses its PostgreSQL connections under load', async () => {
-  const backend = await startTestBackend({ environment: { LOG_LEVEL: 'silent' } });
+test('still delivers notices after the job workers lose their PostgreSQL connections under load', async () => {
+  const backend = await startTestBackend();
   onTestFinished(() => backend.stop());
-  const adminClient = new pg.Client(backend.environment.DATABASE_URL);
-  await adminClient.connect();
-  const message = { to: 'load@example.com', subject: 'Load', text: 'Load' };
-  for (let round = 0; round < 200; round += 1) {
-    await adminClient.query("select graphile_worker.add_job('send_mail', $1)", [message]);
-    await adminClient.query(`
-      select pg_terminate_backend(pid) from pg_stat_activity
-      where datname = current_database() and usename = current_user and pid <> pg_backend_pid()
-    `);
-    await delay(30);
-  }
-  await adminClient.end();
-  await expect.poll(async () => (await backend.publicApi.get('/health')).status).toBe(200);
+  // A database of its own keeps the backend's in-process workers from taking the jobs.
+  const databaseUrl = await createTestDatabase();
+  onTestFinished(() => dropDatabase(databaseUrl));
+  const server = await startServerProcess({ ...backend.environment, DATABASE_URL: databaseUrl });
+  onTestFinished(() => server.stop());
+  const client = createBackendClient(server.url, backend.agencyUrl);
+  await queueMailWhileCuttingConnections(databaseUrl);
+  await expect.poll(async () => (await client.publicApi.get('/health')).status).toBe(200);
 
-  const { email } = await backend.registerFamily('empty');
+  const { email } = await client.registerFamily('empty');
 
   await expect.poll(() => listRecipients(backend)).toContain(email);
 });

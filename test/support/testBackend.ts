@@ -19,13 +19,19 @@ export type TestBackend = Awaited<ReturnType<typeof startTestBackend>>;
 // The agency's back office acts only when a test calls `runAgencyJobs`.
 const MANUAL_PROCESSING_DELAY_MS = 24 * 60 * 60_000;
 
-/** Starts the server, the stand-in agency and a mail sink on a new database. */
-export async function startTestBackend(options: TestBackendOptions = {}) {
+/** Creates an empty database with a random name, and returns its URL. */
+export async function createTestDatabase() {
   const databaseUrl = replaceDatabaseName(
     loadDatabaseUrl(),
     `bluewren_test_${randomBytes(6).toString('hex')}`,
   );
   await ensureDatabase(databaseUrl);
+  return databaseUrl;
+}
+
+/** Starts the server, the stand-in agency and a mail sink on a new database. */
+export async function startTestBackend(options: TestBackendOptions = {}) {
+  const databaseUrl = await createTestDatabase();
   const stateDirectory = await mkdtemp(path.join(tmpdir(), 'bluewren-agency-'));
   let clockOffsetMs = 0;
   const backend = await startBackend({
