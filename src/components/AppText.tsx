@@ -1,6 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import type { TextProps, TextStyle } from 'react-native';
-import { Text } from 'react-native-paper';
+import { StyleSheet, Text, type TextProps } from 'react-native';
 import type { Palette } from '../theme/colors';
 import { usePalette } from '../theme/theme';
 import {
@@ -35,16 +34,22 @@ export function AppText({
 }: AppTextProps): ReactElement {
   const palette = usePalette();
   const { fontSize, lineHeight, maxScale } = textVariants[variant];
-  const variantStyle: TextStyle = {
-    fontFamily: FONT_FAMILY,
-    fontSize,
-    lineHeight,
-    fontWeight: fontWeights[weight],
-    fontVariant: isNumeric ? ['tabular-nums'] : undefined,
-    color: palette[color],
-    textAlign: textAlignments[align],
-    // The agency's English text keeps its own direction inside an Arabic page.
-    writingDirection: 'auto',
-  };
-  return <Text maxFontSizeMultiplier={maxScale} style={[variantStyle, style]} {...textProps} />;
+  const textStyle = [
+    styles.text,
+    styles[weight],
+    isNumeric && styles.numeric,
+    { fontSize, lineHeight, color: palette[color], textAlign: textAlignments[align] },
+    style,
+  ];
+  return <Text maxFontSizeMultiplier={maxScale} style={textStyle} {...textProps} />;
 }
+
+const styles = StyleSheet.create({
+  // The agency's English text keeps its own direction inside an Arabic page.
+  text: { fontFamily: FONT_FAMILY, writingDirection: 'auto' },
+  regular: { fontWeight: fontWeights.regular },
+  medium: { fontWeight: fontWeights.medium },
+  semibold: { fontWeight: fontWeights.semibold },
+  bold: { fontWeight: fontWeights.bold },
+  numeric: { fontVariant: ['tabular-nums'] },
+});

@@ -19,11 +19,15 @@ interface ListPageProps<Item> extends PageFrameProps, PageHeadingProps {
   emptyState: ReactNode;
   /** The list's count of unreadable agency rows. */
   skippedCount?: number;
+  onEndReached?(): void;
   listRef?: Ref<FlashListRef<Item>>;
 }
 
 // Otherwise FlashList scrolls to keep an old row in view when a filter replaces the items.
 const SCROLL_ANCHORING = { disabled: true };
+/** How far beyond the viewport rows are mounted. */
+const DRAW_DISTANCE = 200;
+const END_REACHED_SCREEN_COUNT = 4;
 
 /** A page with one virtualised list, and the loading, failed and offline states of its record. */
 export function ListPage<Item>(props: ListPageProps<Item>): ReactElement {
@@ -42,6 +46,9 @@ export function ListPage<Item>(props: ListPageProps<Item>): ReactElement {
         keyExtractor={props.getItemKey}
         getItemType={props.getItemType}
         renderItem={({ item }) => <View style={styles.item}>{renderItem(item)}</View>}
+        drawDistance={DRAW_DISTANCE}
+        onEndReached={props.onEndReached}
+        onEndReachedThreshold={END_REACHED_SCREEN_COUNT}
         refreshControl={refreshControl}
         keyboardShouldPersistTaps="handled"
         maintainVisibleContentPosition={SCROLL_ANCHORING}
