@@ -11,6 +11,7 @@ import { homeRecord } from '../../services/records/homeRecord';
 import { NotificationOfferCard } from '../messages/NotificationOfferCard';
 import { ReminderCard } from '../messages/ReminderCard';
 import { NextPaymentCard } from '../payments/NextPaymentCard';
+import { UnsentUploadsCard } from '../uploads/UnsentUploadsCard';
 import { FeatureGrid } from './FeatureGrid';
 import { featureGroups } from './featureGroups';
 import { Greeting } from './Greeting';
@@ -41,6 +42,7 @@ export function HomeScreen(): ReactElement {
         <>
           <Greeting name={home.customer.preferredName} />
           <NextPaymentCard nextPayment={home.nextPayment} />
+          <UnsentUploadsCard />
           <ReminderCard home={home} />
           <NotificationOfferCard />
         </>
