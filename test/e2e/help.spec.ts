@@ -23,6 +23,18 @@ test('Help lists the agency’s phone numbers', async ({ page, phone }) => {
   await expect(phone.getButton(/^Call Families line on 1800 160 401/)).toBeInViewport();
 });
 
+test('an answer opens the screen that it refers to', async ({ page, phone }) => {
+  await phone.signInNewFamily('empty');
+  await phone.pressButton('Help');
+  await page.getByRole('radio', { name: 'Forms and documents' }).click();
+  await phone.pressButton('Did my form go through?');
+  await checkScreen(page, 'help-answer');
+
+  await phone.pressButton('Go to Receipts');
+
+  await expect(phone.getHeading('Receipts')).toBeVisible();
+});
+
 test('a search with no answer leads to the phone numbers', async ({ page, phone }) => {
   await phone.pressButton('Help');
 

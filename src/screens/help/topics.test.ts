@@ -18,6 +18,7 @@ test.each<[LanguageCode, string, TopicId]>([
   ['ar', 'نسيت كلمه المرور', 'forgotPassword'],
   ['ar', 'الاشعارات', 'noNotifications'],
   ['zh', '忘记密码怎么办', 'forgotPassword'],
+  ['zh', 'concession card', 'cardExpired'],
   ['zh', 'ＰＩＮ', 'forgotPin'],
   ['vi', 'quên mật khẩu', 'forgotPassword'],
   ['vi', 'mat dien thoai', 'lostPhone'],

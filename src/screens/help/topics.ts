@@ -21,6 +21,7 @@ const topicDefinitions = {
   forgotPin: { category: 'signIn' },
   paymentMissing: { category: 'money', featureId: 'payments' },
   paymentChanged: { category: 'money', featureId: 'payments' },
+  hardship: { category: 'money', featureId: 'service-centres' },
   advanceUnavailable: { category: 'money', featureId: 'advance' },
   transferRefused: { category: 'money', featureId: 'payment-card' },
   cardExpired: { category: 'money', featureId: 'concession-cards' },
@@ -50,6 +51,11 @@ export function listTopics(t: TFunction): Topic[] {
     id,
     question: t(`help.topics.${id}.question`),
     answer: t(`help.topics.${id}.answer`),
-    keywords: t(`help.topics.${id}.keywords`),
+    // The agency writes in English, so its terms are searchable in every language.
+    keywords: [
+      t(`help.topics.${id}.keywords`),
+      t(`help.topics.${id}.keywords`, { lng: 'en' }),
+      t(`help.topics.${id}.question`, { lng: 'en' }),
+    ].join(' '),
   }));
 }
