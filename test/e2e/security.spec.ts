@@ -1,6 +1,8 @@
 import type { Request } from '@playwright/test';
+import { createPagePhoto } from '../support/documentFixtures';
 import { TEST_PIN } from '../support/testPin';
 import { checkScreen } from './support/checkScreen';
+import { chooseFiles } from './support/chooseFiles';
 import { expect, test } from './support/fixtures';
 import type { PhoneDriver } from './support/PhoneDriver';
 
@@ -152,5 +154,24 @@ test('signs out to Welcome', async ({ page, phone }) => {
 
   await expect(phone.getButton('Set up')).toBeVisible();
   await page.reload();
+  await expect(phone.getButton('Set up')).toBeVisible();
+});
+
+test('warns about an unsent upload before an offline sign-out', async ({ page, phone }) => {
+  await phone.signInNewFamily('empty');
+  await phone.pressButton('Upload documents');
+  await phone.pressButton('New upload');
+  await chooseFiles(phone, 'Take a photo', { 'page.jpg': await createPagePhoto() });
+  await phone.getText('1 of 10 pages').waitFor();
+  await phone.setAirplaneMode(true);
+  await phone.pressButton('Send documents');
+  await phone.getText('Pending').waitFor();
+  await phone.sendControl('openLink', 'bluewren://settings');
+
+  await phone.pressButton('Sign out');
+
+  await expect(phone.getText('1 upload has not been sent')).toBeVisible();
+  await checkScreen(page, 'sign-out');
+  await confirmSignOut(phone);
   await expect(phone.getButton('Set up')).toBeVisible();
 });

@@ -3,7 +3,7 @@ import { expect, onTestFinished, test } from 'vitest';
 import { startMailSink } from '../../../dev/mailSink';
 import { startSuiteBackend } from '../../../test/support/suiteBackend';
 
-const backend = await startSuiteBackend();
+const backend = await startSuiteBackend({ environment: { LOG_LEVEL: 'silent' } });
 const postRegistration = (body: unknown) => backend.publicApi.post('/auth/register', body);
 const findMail = (email: string) => backend.receivedMail.find(({ to }) => to.includes(email));
 
