@@ -13,13 +13,14 @@ import {
   selectPayments,
   type HistoryFilter,
 } from '../../services/payments/historyFilter';
-import { createHistoryRows, type HistoryRow } from '../../services/payments/historyRows';
+import type { HistoryRow } from '../../services/payments/historyRows';
 import { HISTORY_SECTIONS, type HistorySection } from '../../services/payments/paymentStatus';
 import { ActiveFilters } from './filter/ActiveFilters';
 import { FilterButton } from './filter/FilterButton';
 import { HistoryEmptyState } from './list/HistoryEmptyState';
 import { MonthHeadingRow } from './list/MonthHeadingRow';
 import { SummaryCard } from './list/SummaryCard';
+import { useHistoryRows } from './list/useHistoryRows';
 import { PaymentRow } from './PaymentRow';
 import { ShareCsvButton } from './ShareCsvButton';
 import { usePaymentHistory } from './usePaymentHistory';
@@ -47,7 +48,7 @@ export function PaymentsScreen({ navigation, route }: TabScreenProps<'Payments'>
     [section, today, filters],
   );
   const payments = useMemo(() => (history ? selectPayments(history, query) : []), [history, query]);
-  const rows = useMemo(() => createHistoryRows(payments, today), [payments, today]);
+  const { rows, appendRows } = useHistoryRows(payments, today);
   const changeFilter = useCallback(
     (filter: HistoryFilter): void => setFilters((current) => ({ ...current, [section]: filter })),
     [section],
@@ -96,6 +97,7 @@ export function PaymentsScreen({ navigation, route }: TabScreenProps<'Payments'>
       skippedCount={record.data?.skippedCount}
       listRef={listRef}
       items={rows}
+      onEndReached={appendRows}
       getItemKey={getRowKey}
       getItemType={getRowType}
       renderItem={(row) =>

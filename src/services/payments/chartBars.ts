@@ -30,8 +30,29 @@ function getChartRange(payments: Payment[], { filter, today }: HistoryQuery): Da
   return { from: range.from, to: range.to < lastDate ? range.to : lastDate };
 }
 
-function filterByRange(payments: Payment[], { from, to }: DateRange): Payment[] {
-  return payments.filter(({ date }) => date >= from && date <= to);
+/** Binary search for the length of the prefix of `payments` whose dates satisfy `isInPrefix`. */
+function findPartitionIndex(
+  payments: Payment[],
+  isInPrefix: (date: CalendarDate) => boolean,
+): number {
+  let [low, high] = [0, payments.length];
+  while (low < high) {
+    const middle = Math.floor((low + high) / 2);
+    if (isInPrefix((payments[middle] as Payment).date)) {
+      low = middle + 1;
+    } else {
+      high = middle;
+    }
+  }
+  return low;
+}
+
+/** The rows of the date-sorted `payments` that lie in the range, which are adjacent. */
+function sliceByRange(payments: Payment[], { from, to }: DateRange): Payment[] {
+  const isNewestFirst = (payments[0]?.date ?? '') > (payments.at(-1)?.date ?? '');
+  const start = findPartitionIndex(payments, (date) => (isNewestFirst ? date > to : date < from));
+  const end = findPartitionIndex(payments, (date) => (isNewestFirst ? date >= from : date <= to));
+  return payments.slice(start, end);
 }
 
 /** The bars, oldest first, of the `payments` that `query` selected from `history`. */
@@ -47,11 +68,11 @@ export function createChartBars(
   const upcomingPayments =
     query.section === 'past' ? selectPayments(history, { ...query, section: 'upcoming' }) : [];
   return splitIntoPeriods(getChartRange(payments, query), maxBarCount).map((period) => {
-    const periodPayments = filterByRange(payments, period);
+    const periodPayments = sliceByRange(payments, period);
     return {
       ...sumCashFlow(periodPayments, query.today),
       period,
-      upcomingCents: getNetCents(sumCashFlow(filterByRange(upcomingPayments, period), query.today)),
+      upcomingCents: getNetCents(sumCashFlow(sliceByRange(upcomingPayments, period), query.today)),
       rowCount: periodPayments.length,
     };
   });

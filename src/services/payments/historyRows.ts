@@ -16,12 +16,22 @@ export interface CashFlow {
   outgoingCents: number;
 }
 
-/** Inserts a heading with the month's total before each month of the date-sorted `payments`. */
-export function createHistoryRows(payments: Payment[], today: CalendarDate): HistoryRow[] {
+/**
+ * Inserts a heading with the month's total before each month of the date-sorted `payments`.
+ * It stops at the end of the month in which the rows reach `minRowCount`.
+ */
+export function createHistoryRows(
+  payments: Payment[],
+  today: CalendarDate,
+  minRowCount: number,
+): HistoryRow[] {
   const rows: HistoryRow[] = [];
   let heading: MonthHeading | undefined;
   for (const payment of payments) {
     if (!heading || !payment.date.startsWith(heading.month)) {
+      if (rows.length >= minRowCount) {
+        break;
+      }
       heading = { kind: 'month', month: getCalendarMonth(payment.date), totalCents: 0 };
       rows.push(heading);
     }

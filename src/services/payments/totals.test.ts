@@ -80,7 +80,9 @@ function computeExpectedCents(allPayments: Payment[], { section, filter, today }
 function expectTotalsToAgree(allPayments: Payment[], query: HistoryQuery) {
   const history = createHistory(allPayments);
   const payments = selectPayments(history, query);
-  const headings = createHistoryRows(payments, query.today).filter((row) => row.kind === 'month');
+  const headings = createHistoryRows(payments, query.today, Infinity).filter(
+    (row) => row.kind === 'month',
+  );
   const bars = createChartBars(history, query, payments, 12);
   const csvRows: Record<'Date' | 'Counted in total', string>[] = parse(
     createPaymentCsv(t, payments, query.today),
