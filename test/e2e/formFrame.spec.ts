@@ -1,7 +1,17 @@
+import type { BackendClient } from '../support/backendClient';
 import { listAgencySubmissions } from '../support/submissions';
 import { AMOUNT_LABEL, reviewAdvance, sendAdvance } from './support/advanceSteps';
 import { checkScreen } from './support/checkScreen';
 import { expect, test } from './support/fixtures';
+import type { PhoneDriver } from './support/PhoneDriver';
+
+async function sendWithLostResponse(phone: PhoneDriver, backend: BackendClient) {
+  const { crn } = await phone.signInNewFamily();
+  await backend.setFault(crn, 'lose-answer');
+  await sendAdvance(phone, '400');
+  await phone.getButton('Try again').waitFor();
+  return { crn };
+}
 
 test('a double tap makes one submission', async ({ phone, backend }) => {
   const { crn } = await phone.signInNewFamily();
@@ -99,10 +109,7 @@ test('"Try again" after a lost answer and a restart gives the original reference
   phone,
   backend,
 }) => {
-  const { crn } = await phone.signInNewFamily();
-  await backend.setFault(crn, 'lose-answer');
-  await sendAdvance(phone, '400');
-  await phone.getButton('Try again').waitFor();
+  const { crn } = await sendWithLostResponse(phone, backend);
   await checkScreen(page, 'form-outcome-unknown');
   await backend.setFault(crn, 'none');
   await phone.restartAndUnlock();
@@ -122,10 +129,7 @@ test('an edit after a lost answer reports that the first attempt arrived', async
   phone,
   backend,
 }) => {
-  const { crn } = await phone.signInNewFamily();
-  await backend.setFault(crn, 'lose-answer');
-  await sendAdvance(phone, '400');
-  await phone.getButton('Try again').waitFor();
+  await sendWithLostResponse(phone, backend);
   await phone.pressButton('Change my answers');
   await phone.getField(AMOUNT_LABEL).fill('300');
   await phone.pressButton('Review claim');

@@ -16,7 +16,6 @@ interface SubmissionHandler<Body> {
 }
 
 const REJECT_FAULT_REASON = 'We cannot accept this while your record is being reviewed.';
-const VOIDED_KEY_REASON = 'This arrived after it was cancelled. Send it again.';
 
 function decideOutcome<Body>(
   handler: SubmissionHandler<Body>,
@@ -55,6 +54,9 @@ export function registerSubmissionHandler<Body>(
     if (outcome.state === 'accepted') {
       return { reference: outcome.reference, status: outcome.status };
     }
-    throw new AgencyRejection(outcome.state === 'rejected' ? outcome.reason : VOIDED_KEY_REASON);
+    if (outcome.state === 'rejected') {
+      throw new AgencyRejection(outcome.reason);
+    }
+    return { state: outcome.state };
   });
 }

@@ -10,13 +10,8 @@ import type { GatewayClient } from '../gateway/GatewayClient';
 import { createListSchema } from '../gateway/listSchema';
 import { defineRecordSource, type RecordSource } from '../records/recordSource';
 
-interface GatewayAcceptance {
-  reference: string;
-  status: AgencyStatus;
-}
-
 export type Outcome =
-  | ({ state: 'accepted' } & GatewayAcceptance)
+  | { state: 'accepted'; reference: string; status: AgencyStatus }
   | { state: 'rejected'; reason: string }
   | { state: 'voided' };
 
@@ -41,12 +36,17 @@ const acceptanceKeys = {
   // An unknown status must not hide a reference.
   status: statusSchema.default('submitted').failover('submitted'),
 };
-const acceptanceSchema = Joi.object<GatewayAcceptance>(acceptanceKeys);
+const voidedSchema = Joi.object({ state: Joi.valid('voided').required() });
 
-const outcomeSchema = Joi.alternatives<Outcome>(
+const submissionResponseSchema = Joi.alternatives<Outcome>(
+  Joi.object(acceptanceKeys).custom((acceptance: object) => ({ ...acceptance, state: 'accepted' })),
+  voidedSchema,
+);
+
+const settlementResponseSchema = Joi.alternatives<Outcome>(
   Joi.object({ state: Joi.valid('accepted').required(), ...acceptanceKeys }),
   Joi.object({ state: Joi.valid('rejected').required(), reason: Joi.string().required() }),
-  Joi.object({ state: Joi.valid('voided').required() }),
+  voidedSchema,
 );
 
 export const statusSource: RecordSource<RecordList<SubmissionStatus>> = defineRecordSource(
@@ -66,11 +66,10 @@ export async function postSubmission(
   { idempotencyKey, ...request }: GatewaySubmission,
 ): Promise<Outcome> {
   try {
-    const acceptance = await gateway.requestJson(
+    return await gateway.requestJson(
       { ...request, method: 'POST', headers: { [IDEMPOTENCY_KEY_HEADER]: idempotencyKey } },
-      acceptanceSchema,
+      submissionResponseSchema,
     );
-    return { state: 'accepted', ...acceptance };
   } catch (error) {
     if (error instanceof GatewayRejection) {
       return { state: 'rejected', reason: error.reason };
@@ -87,6 +86,6 @@ export function requestSettlement(
 ): Promise<Outcome> {
   return gateway.requestJson(
     { method: 'POST', crn, path: '/submissions/settle', body: { idempotencyKey } },
-    outcomeSchema,
+    settlementResponseSchema,
   );
 }

@@ -94,6 +94,17 @@ test('responds 410 to a voided key', async () => {
   expect((await claimAdvance(customer)).status).toBe(410);
 });
 
+test('responds 410 when the gateway voided the key but the server has not recorded that', async () => {
+  const customer = await createUnsettledClaim('down');
+  await backend.agencyApi.post(
+    `/customers/${customer.crn}/submissions/settle`,
+    { idempotencyKey: IDEMPOTENCY_KEY },
+    { authorization: `Bearer ${backend.environment.GATEWAY_API_KEY}` },
+  );
+
+  expect((await claimAdvance(customer)).status).toBe(410);
+});
+
 test('settling an unknown key blocks a request that arrives later', async () => {
   const customer = await backend.registerFamily();
   await settleKey(customer);
@@ -108,7 +119,7 @@ test('settling an unknown key leaves no receipt', async () => {
   expect(await listReceipts(customer)).toEqual([]);
 });
 
-test('the agency refuses a delayed request whose key was settled in the meantime', async () => {
+test('the agency ignores a delayed request whose key was settled in the meantime', async () => {
   const { customer, pendingResponse } = await startDelayedClaim();
 
   await settleKey(customer);
