@@ -21,6 +21,8 @@ await replaceImportedLocalities(backend.server.database, [
   createLocality('Richmond VIC 3121', -37.82, 145),
   createLocality('Richmond QLD 4740', -21.1, 149.1),
   createLocality('Richmond QLD 4822', -20.73, 143.14),
+  createLocality('Coorow WA 6515', -29.88, 116.02),
+  createLocality('Corowa NSW 2646', -36, 146.39),
   createLocality('St Kilda VIC 3182', -37.86, 144.98),
   createLocality('Point Cook VIC 3030', -37.91, 144.75),
   // As in public data, these three are misplaced by about 170 km, next to Ti Tree.
@@ -113,6 +115,10 @@ test('takes the position of a locality from its places instead of the import', a
 
 test('labels a locality with its street postcode instead of a PO box postcode', async () => {
   expect((await searchText('Sydney')).locality?.postcode).toBe('2000');
+});
+
+test('reads a trailing state as a state, not as the end of a similar name', async () => {
+  expect((await searchText('Coorow WA')).locality?.name).toBe('Coorow');
 });
 
 test('offers every locality that shares a name', async () => {

@@ -7,7 +7,7 @@ export interface NameQuery {
 }
 
 export interface ParsedSearchText {
-  /** The possible interpretations of the words, most literal first. */
+  /** The possible interpretations of the words, most specific first. */
   nameQueries: NameQuery[];
   postcode?: string;
 }
@@ -15,14 +15,15 @@ export interface ParsedSearchText {
 const STATE_NAME_WORD_COUNTS = [1, 2, 3];
 
 function listNameQueries(words: string[]): NameQuery[] {
-  // All words as one name comes first, because "Mount Victoria" is in New South Wales.
-  const queries: NameQuery[] = [{ nameKey: createNameKey(words.join(' ')) }];
+  const queries: NameQuery[] = [];
   for (const wordCount of STATE_NAME_WORD_COUNTS) {
     const state = parseState(words.slice(-wordCount).join(' '));
     if (state) {
       queries.push({ nameKey: createNameKey(words.slice(0, -wordCount).join(' ')), state });
     }
   }
+  // A last word that names a state may still be part of the name, as in "Mount Victoria".
+  queries.push({ nameKey: createNameKey(words.join(' ')) });
   if (words.at(-1) === 'australia') {
     queries.push(...listNameQueries(words.filter((word) => word !== 'australia')));
   }
