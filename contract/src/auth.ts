@@ -1,7 +1,7 @@
 import Joi from 'joi';
 import { crnSchema } from './crn';
 import type { Timestamp } from './dates';
-import { createTextSchema } from './text';
+import { createLineSchema } from './text';
 
 export interface RegistrationRequest {
   crn: string;
@@ -52,7 +52,7 @@ export const registrationSchema: Joi.ObjectSchema<RegistrationRequest> = Joi.obj
     .max(256)
     .required()
     .messages({ 'string.empty': 'password.required', 'any.required': 'password.required' }),
-  deviceName: createTextSchema(100).replace(/\s+/g, ' ').empty(''),
+  deviceName: createLineSchema(100).empty(''),
 }).required();
 
 export const refreshSchema: Joi.ObjectSchema<RefreshRequest> = Joi.object({

@@ -2,7 +2,7 @@ import Joi from 'joi';
 import { createBoundedDateSchema } from './boundedDate';
 import type { CalendarDate } from './dates';
 import { requiredDocumentsSchema } from './documents';
-import { createTextSchema } from './text';
+import { createLineSchema } from './text';
 import { typedReferenceSchema } from './typedReference';
 
 export interface BirthProof {
@@ -12,7 +12,7 @@ export interface BirthProof {
 }
 
 export const birthProofSchema: Joi.ObjectSchema<BirthProof> = Joi.object({
-  childName: createTextSchema(100)
+  childName: createLineSchema(100)
     .required()
     .messages({ 'string.empty': 'birthProof.nameRequired' }),
   dob: createBoundedDateSchema(0, 'birthProof.futureDate').required(),

@@ -10,7 +10,7 @@ import {
   type Question,
 } from './changeQuestions';
 import { optionalDocumentsSchema } from './documents';
-import { createTextSchema, normalizeDigits } from './text';
+import { createLineSchema, createTextSchema, normalizeDigits } from './text';
 import { reportViolation } from './validation/validate';
 
 export const MAX_MONTHS_AHEAD = 12;
@@ -38,7 +38,7 @@ function createInputSchema(question: Question): Joi.Schema {
         'any.only': 'changeReport.choiceRequired',
       });
     case 'name':
-      return createTextSchema(100).messages({ 'string.empty': 'changeReport.nameRequired' });
+      return createLineSchema(100).messages({ 'string.empty': 'changeReport.nameRequired' });
     case 'paragraph':
       return createTextSchema(2000).messages({ 'string.empty': 'changeReport.textRequired' });
     case 'pastDate':

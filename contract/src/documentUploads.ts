@@ -1,6 +1,6 @@
 import Joi from 'joi';
 import { requiredDocumentsSchema } from './documents';
-import { createTextSchema } from './text';
+import { createLineSchema } from './text';
 import { typedReferenceSchema } from './typedReference';
 
 export interface DocumentUpload {
@@ -12,6 +12,6 @@ export interface DocumentUpload {
 
 export const documentUploadSchema: Joi.ObjectSchema<DocumentUpload> = Joi.object({
   documents: requiredDocumentsSchema,
-  description: createTextSchema(100).empty(''),
+  description: createLineSchema(100).empty(''),
   linkedRef: typedReferenceSchema.empty(''),
 }).required();

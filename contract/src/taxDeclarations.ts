@@ -1,7 +1,7 @@
 import Joi from 'joi';
 import type { Timestamp } from './dates';
 import { financialYearSchema, type FinancialYear } from './financialYears';
-import { createTextSchema } from './text';
+import { createLineSchema } from './text';
 import { reportViolation } from './validation/validate';
 
 export const INCOME_SOURCES = [
@@ -52,7 +52,7 @@ export const taxDeclarationSchema: Joi.ObjectSchema<TaxDeclarationRequest> = Joi
   sources: sourcesSchema.required(),
   otherSource: Joi.when('sources', {
     is: Joi.array().has(Joi.valid('other')),
-    then: createTextSchema(200)
+    then: createLineSchema(200)
       .required()
       .messages({ 'string.empty': 'taxDeclaration.otherSourceRequired' }),
     otherwise: Joi.any().strip(),

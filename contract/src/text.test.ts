@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { createTextSchema, removeSeparators } from './text';
+import { createLineSchema, createTextSchema, removeSeparators } from './text';
 import { validateInput } from './validation/validate';
 
 test.each([
@@ -33,5 +33,18 @@ test.each(['a\u0000b', 'a\ud800b'])('a text schema rejects the unstorable text %
 test('a text schema reports its length limit', () => {
   expect(validateInput(createTextSchema(3), 'four')).toMatchObject({
     violations: [{ key: 'generic.tooLong', params: { limit: 3 } }],
+  });
+});
+
+test('a text schema rejects text that has only invisible characters', () => {
+  expect(validateInput(createTextSchema(50), '\u200b \u200b')).toMatchObject({
+    violations: [{ key: 'generic.hiddenCharacter' }],
+  });
+});
+
+test('a line schema joins pasted lines with one space', () => {
+  expect(validateInput(createLineSchema(50), 'Unit 2\r\n12 Sample Street')).toEqual({
+    isValid: true,
+    value: 'Unit 2 12 Sample Street',
   });
 });

@@ -3,6 +3,7 @@ import { reportViolation } from './validation/validate';
 
 const ARABIC_INDIC_DIGITS = /[\u0660-\u0669\u06f0-\u06f9]/g;
 const INVISIBLE_FORMAT_CHARACTERS = /[\u00ad\u200b-\u200f\u202a-\u202e\u2060-\u2069\ufeff]/g;
+const INVISIBLE_TEXT = new RegExp(`^(?:${INVISIBLE_FORMAT_CHARACTERS.source} *)+$`);
 const SEPARATORS = /[\s\u2010-\u2015-]/g;
 // Control characters other than tab and line breaks, and unpaired surrogates.
 const UNSTORABLE_CHARACTERS = /[^\t\n\r\u0020-\ud7ff\ue000-\u{10ffff}]/u;
@@ -28,6 +29,13 @@ export function createTextSchema(maxLength: number): Joi.StringSchema {
     .normalize('NFC')
     .max(maxLength)
     .custom((text: string, helpers) =>
-      UNSTORABLE_CHARACTERS.test(text) ? reportViolation(helpers, 'generic.hiddenCharacter') : text,
+      UNSTORABLE_CHARACTERS.test(text) || INVISIBLE_TEXT.test(text)
+        ? reportViolation(helpers, 'generic.hiddenCharacter')
+        : text,
     );
+}
+
+/** Like `createTextSchema`, for a one-line field: pasted line breaks and tabs become one space. */
+export function createLineSchema(maxLength: number): Joi.StringSchema {
+  return createTextSchema(maxLength).replace(/\s+/g, ' ');
 }

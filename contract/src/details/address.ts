@@ -1,5 +1,5 @@
 import Joi from 'joi';
-import { createTextSchema } from '../text';
+import { createLineSchema } from '../text';
 import { createDigitsSchema } from './digits';
 
 export const STATE_CODES = ['ACT', 'NSW', 'NT', 'QLD', 'SA', 'TAS', 'VIC', 'WA'] as const;
@@ -12,8 +12,8 @@ export interface Address {
 }
 
 export const addressSchema: Joi.ObjectSchema<Address> = Joi.object({
-  line1: createTextSchema(100).required().messages({ 'string.empty': 'address.line1Required' }),
-  suburb: createTextSchema(60).required().messages({ 'string.empty': 'address.suburbRequired' }),
+  line1: createLineSchema(100).required().messages({ 'string.empty': 'address.line1Required' }),
+  suburb: createLineSchema(60).required().messages({ 'string.empty': 'address.suburbRequired' }),
   state: Joi.string()
     .trim()
     .uppercase()

@@ -1,5 +1,5 @@
 import Joi from 'joi';
-import { createTextSchema } from '../text';
+import { createLineSchema } from '../text';
 import { createDigitsSchema } from './digits';
 
 export interface BankAccount {
@@ -19,7 +19,7 @@ export interface MaskedBankAccount {
 export const bankAccountSchema: Joi.ObjectSchema<BankAccount> = Joi.object({
   bsb: createDigitsSchema(/^\d{6}$/, 'bank.bsbInvalid'),
   accountNumber: createDigitsSchema(/^\d{6,10}$/, 'bank.accountNumberInvalid'),
-  accountName: createTextSchema(100)
+  accountName: createLineSchema(100)
     .required()
     .messages({ 'string.empty': 'bank.accountNameRequired' }),
 }).required();
