@@ -95,3 +95,22 @@ test('a deleted draft does not return', async ({ page, phone }) => {
 
   await expect(page.getByRole('combobox', { name: 'What has changed?' })).toHaveValue('');
 });
+
+test('leaving the form cancels the transfer and keeps the draft', async ({ page, phone }) => {
+  await phone.signInNewFamily();
+  await fillWorkReport(phone);
+  await page.route('**/files', () => undefined);
+  const cancellation = page.waitForEvent('requestfailed', (request) =>
+    request.url().endsWith('/files'),
+  );
+  await phone.pressButton('Review report');
+  await phone.pressButton('Send report');
+  await expect(phone.getText(/^Sending page 1 of 1/)).toBeVisible();
+
+  await phone.pressButton('Back');
+  await phone.pressButton('Back');
+
+  await cancellation;
+  await phone.pressButton('Report a change');
+  await expect(phone.getText('1 of 10 pages')).toBeVisible();
+});

@@ -156,3 +156,18 @@ test('a refused upload can be edited and sent again', async ({ page, phone, back
     { body: { description: 'Payslip', linkedRef: 'REQ-2041' } },
   ]);
 });
+
+test('Home shows an upload that failed', async ({ page, phone, backend }) => {
+  const { crn } = await phone.signInNewFamily();
+  await backend.setFault(crn, 'reject');
+  await startUpload(phone);
+  await takePhotos(phone, 1);
+  await phone.pressButton('Send documents');
+  await expect(phone.getText('Failed')).toBeVisible();
+
+  await phone.pressButton('Back');
+
+  await expect(phone.getText('An upload did not go through')).toBeVisible();
+  await phone.getText('Next payment').scrollIntoViewIfNeeded();
+  await checkScreen(page, 'home-failed-upload');
+});

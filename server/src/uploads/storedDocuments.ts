@@ -65,7 +65,7 @@ export async function transferDocuments(
 }
 
 /**
- * Exempts the files of an accepted submission from the clean-up job. Unlike `attachFiles`, it
+ * Exempts the files of an accepted submission from the clean-up job. Unlike `attachFile`, it
  * ignores a file that was deleted meanwhile, which must not prevent the reference from being saved.
  */
 export async function retainDocuments(

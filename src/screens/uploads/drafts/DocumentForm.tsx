@@ -1,7 +1,9 @@
+import { DocumentError } from '@bluewren/contract/documentPages';
 import type { SentDocument, WithDocuments } from '@bluewren/contract/documents';
 import type Joi from 'joi';
 import { useEffect, useState, type PropsWithChildren, type ReactElement } from 'react';
 import { FormProvider, useWatch } from 'react-hook-form';
+import { CaptureErrorNotice } from '../../../components/capture/CaptureErrorNotice';
 import { useIsCapturing } from '../../../components/capture/SourceChooser';
 import { Card } from '../../../components/Card';
 import { SubmissionForm } from '../../../components/form/SubmissionForm';
@@ -10,16 +12,11 @@ import { useSubmissionForm } from '../../../components/form/useSubmissionForm';
 import { useAccount } from '../../../hooks/useAccount';
 import { useServices } from '../../../hooks/useServices';
 import { useAgencyToday } from '../../../hooks/useToday';
-import {
-  createDraftFileKeys,
-  readDraft,
-  type DraftFields,
-  type DraftFormPath,
-} from '../../../services/uploads/drafts';
+import { readDraft, type DraftFields, type DraftFormPath } from '../../../services/uploads/drafts';
 import { cacheSentDocuments, type LocalDocument } from '../../../services/uploads/localDocuments';
-import { uploadDocuments, type UploadProgress } from '../../../services/uploads/uploadDocuments';
 import { PageProgress } from '../pages/PageProgress';
 import { DraftNote } from './DraftNote';
+import { useDraftUpload } from './useDraftUpload';
 import { areFieldsEqual, useSavedDraft } from './useSavedDraft';
 
 interface DocumentFormProps<Details> extends PropsWithChildren {
@@ -46,19 +43,17 @@ export function DocumentForm<Details>({
   const today = useAgencyToday();
   const isCapturing = useIsCapturing();
   const [defaultValues] = useState(() => readDraft(account, path) ?? emptyFields);
-  const [uploadProgress, setUploadProgress] = useState<UploadProgress | null>(null);
+  const upload = useDraftUpload(path);
   const submission = useSubmissionForm<DraftFields, WithDocuments<Details, LocalDocument>>({
     path,
     schema: schema as Joi.Schema,
     defaultValues,
     context: { today },
     affectedRecords: [],
-    async createBody(value) {
-      setUploadProgress(null);
-      const options = { ...createDraftFileKeys(account, path), onProgress: setUploadProgress };
-      const documents = await uploadDocuments(services, account, value.documents, options);
-      return { ...value, documents };
-    },
+    createBody: async (value) => ({
+      ...value,
+      documents: await upload.startUpload(value.documents),
+    }),
   });
   const { form, progress, attempt } = submission;
   const fields = useWatch({ control: form.control }) as DraftFields;
@@ -73,9 +68,20 @@ export function DocumentForm<Details>({
     if (progress.status === 'accepted') {
       const { documents } = progress.receipt.summary as { documents: SentDocument[] };
       const { files } = services.device;
-      void cacheSentDocuments(files, account, form.getValues('documents'), documents);
+      void cacheSentDocuments(files, account, upload.documents, documents);
     }
-  }, [services, account, form, progress]);
+  }, [services, account, upload.documents, progress]);
+
+  function renderUploadStatus(): ReactElement | null {
+    if (progress.status === 'failed' && progress.error instanceof DocumentError) {
+      return <CaptureErrorNotice error={progress.error} />;
+    }
+    return progress.status === 'sending' && upload.progress ? (
+      <Card>
+        <PageProgress {...upload.progress} />
+      </Card>
+    ) : null;
+  }
 
   return (
     <FormProvider {...form}>
@@ -84,14 +90,7 @@ export function DocumentForm<Details>({
         // Every edit is saved, so leaving the form loses nothing and needs no confirmation.
         submission={{ ...submission, initialFields: fields }}
         isReviewDisabled={isCapturing}
-        renderReviewNote={() =>
-          progress.status === 'sending' &&
-          uploadProgress && (
-            <Card>
-              <PageProgress {...uploadProgress} />
-            </Card>
-          )
-        }
+        renderReviewNote={renderUploadStatus}
       >
         {children}
         {hasDraft && <DraftNote emptyFields={emptyFields} />}
