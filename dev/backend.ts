@@ -1,3 +1,4 @@
+import path from 'node:path';
 import { systemClock, type Clock } from '@bluewren/server/clock';
 import { createLogger } from '@bluewren/server/logger';
 import { parseSettings } from '@bluewren/server/settings';
@@ -39,6 +40,12 @@ const DEVELOPMENT_SECRETS = {
   FILE_ENCRYPTION_KEY: '0123456789abcdef'.repeat(4),
 };
 
+const inspectorArguments = [
+  '--import',
+  'tsx',
+  path.join(import.meta.dirname, '../server/src/uploads/inspectDocumentCommand.ts'),
+];
+
 /** Starts the real server, the stand-in agency and a mail sink, all on loopback. */
 export async function startBackend(options: BackendOptions): Promise<Backend> {
   const { ports = {}, clock = systemClock } = options;
@@ -67,7 +74,7 @@ export async function startBackend(options: BackendOptions): Promise<Backend> {
   };
   const settings = parseSettings(environment);
   const logger = createLogger(settings.LOG_LEVEL, options.logDestination);
-  const server = await startServer({ settings, clock, logger });
+  const server = await startServer({ settings, clock, logger, inspectorArguments });
   agency.eventUrl = `${server.url}/agency/events`;
   if (!options.skipsLocalitySeed) {
     await seedLocalities(server.database);

@@ -4,7 +4,11 @@ import { build } from 'esbuild';
 const { dependencies } = JSON.parse(await readFile('package.json', 'utf8'));
 
 await build({
-  entryPoints: { main: 'src/main.ts', importLocalities: 'src/places/importLocalitiesCommand.ts' },
+  entryPoints: {
+    main: 'src/main.ts',
+    importLocalities: 'src/places/importLocalitiesCommand.ts',
+    inspectDocument: 'src/uploads/inspectDocumentCommand.ts',
+  },
   outdir: 'dist',
   bundle: true,
   format: 'esm',

@@ -17,6 +17,8 @@ export interface ServerDependencies {
   mailer: Mailer;
   clock: Clock;
   logger: Logger;
+  /** Node arguments that run `uploads/inspectDocumentCommand.ts`. */
+  inspectorArguments: string[];
 }
 
 export interface ServerContext extends ServerDependencies {

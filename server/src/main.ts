@@ -1,3 +1,4 @@
+import path from 'node:path';
 import { systemClock } from './clock';
 import { isDatabaseUnavailable } from './database/errors';
 import { createLogger } from './logger';
@@ -18,7 +19,8 @@ process.on('unhandledRejection', (error) => {
 try {
   const settings = parseSettings(process.env);
   logger.level = settings.LOG_LEVEL;
-  const server = await startServer({ settings, logger, clock: systemClock });
+  const inspectorArguments = [path.join(import.meta.dirname, 'inspectDocument.js')];
+  const server = await startServer({ settings, logger, inspectorArguments, clock: systemClock });
   const signal = await new Promise((resolve) => {
     process.once('SIGTERM', resolve).once('SIGINT', resolve);
   });

@@ -18,7 +18,7 @@ const IDLE_CHECK_INTERVAL_MS = 100;
 
 /** Connects to PostgreSQL, migrates it and listens on `settings.HOST` and `settings.PORT`. */
 export async function startServer(
-  options: Pick<ServerDependencies, 'settings' | 'clock' | 'logger'>,
+  options: Pick<ServerDependencies, 'settings' | 'clock' | 'logger' | 'inspectorArguments'>,
 ): Promise<RunningServer> {
   const { settings, logger } = options;
   const { database, pool } = connectDatabase(

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, test } from 'vitest';
 import { startSuiteBackend } from '../support/suiteBackend';
-import { listDocumentedRoutes, type DocumentedRoute } from './support/openApiRoutes';
+import { listRoutes, type DocumentedRoute } from '../support/routeTable';
 
 interface RequestVariant {
   pathParameter?: string;
@@ -50,16 +50,16 @@ const INVALID_BODIES: RequestVariant[] = [
 
 const backend = await startSuiteBackend();
 const customer = await backend.registerFamily();
-const routes = await listDocumentedRoutes(backend.publicApi);
+const routes = await listRoutes(backend);
 
 function listVariants({
   method,
-  pathTemplate,
+  pattern,
   queryNames,
   bodyFieldNames,
 }: DocumentedRoute): RequestVariant[] {
   return [
-    ...(pathTemplate.includes('{')
+    ...(pattern.includes('{')
       ? INVALID_URL_VALUES.map((pathParameter) => ({ pathParameter }))
       : []),
     ...['unknown', ...queryNames].flatMap((name) =>
@@ -79,22 +79,19 @@ async function sendVariant(route: DocumentedRoute, variant: RequestVariant) {
     body,
     contentType = 'application/json',
   } = variant;
-  const response = await fetch(
-    backend.serverUrl + route.pathTemplate.replace(/{\w+}/g, pathParameter) + query,
-    {
-      method: route.method,
-      body,
-      headers: {
-        authorization: `Bearer ${customer.token}`,
-        'idempotency-key': randomUUID(),
-        ...(body !== undefined && { 'content-type': contentType }),
-      },
+  const response = await fetch(backend.serverUrl + route.createPath(pathParameter) + query, {
+    method: route.method,
+    body,
+    headers: {
+      authorization: `Bearer ${customer.token}`,
+      'idempotency-key': randomUUID(),
+      ...(body !== undefined && { 'content-type': contentType }),
     },
-  );
+  });
   return { status: response.status, text: await response.text() };
 }
 
-describe.each(routes)('$method $pathTemplate', (route) => {
+describe.each(routes)('$name', (route) => {
   test('responds to invalid input without a server error, and gives a reason for each refusal', async () => {
     const failures = [];
     for (const variant of listVariants(route)) {

@@ -3,38 +3,17 @@ import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { promisify } from 'node:util';
-import sharp from 'sharp';
 import { expect, onTestFinished, test } from 'vitest';
 import { dropDatabase, ensureDatabase } from '../../dev/database';
 import { createBackendClient, createJsonClient } from '../support/backendClient';
+import { createPdf } from '../support/documentFixtures';
+import { createFileClient } from '../support/fileClient';
 import { startServerProcess } from '../support/serverProcess';
 import { startSuiteBackend } from '../support/suiteBackend';
 import { createEstimateSender, listReceiptReferences } from './support/estimateSubmission';
 
 const runCommand = promisify(execFile);
 const backend = await startSuiteBackend();
-
-async function uploadImage(token: string): Promise<string> {
-  const image = await sharp({ create: { width: 64, height: 64, channels: 3, background: 'blue' } })
-    .jpeg()
-    .toBuffer();
-  const body = new FormData();
-  body.set('file', new Blob([image]), 'page.jpg');
-  const response = await fetch(`${backend.serverUrl}/files`, {
-    method: 'POST',
-    headers: { authorization: `Bearer ${token}` },
-    body,
-  });
-  return (await response.json()).fileKey;
-}
-
-async function downloadFile(serverUrl: string, token: string, fileKey: string) {
-  const response = await fetch(`${serverUrl}/files/${fileKey}`, {
-    headers: { authorization: `Bearer ${token}` },
-  });
-  expect(response.status).toBe(200);
-  return Buffer.from(await response.arrayBuffer());
-}
 
 /** Dumps the suite's database and restores it into a new one, whose URL is returned. */
 async function restoreBackup() {
@@ -74,8 +53,8 @@ test('SIGTERM lets an in-flight submission finish before the process exits', asy
 test('a restored backup keeps sessions, receipts and files', async () => {
   const { api, token } = await backend.registerFamily();
   const { reference } = (await createEstimateSender(api)()).body;
-  const fileKey = await uploadImage(token);
-  const expectedBytes = await downloadFile(backend.serverUrl, token, fileKey);
+  const pdfBytes = Buffer.from(await createPdf({}));
+  const fileKey = await createFileClient(backend.serverUrl, token).storeFile(pdfBytes);
 
   const server = await startServerProcess({
     ...backend.environment,
@@ -84,5 +63,5 @@ test('a restored backup keeps sessions, receipts and files', async () => {
   onTestFinished(() => server.stop());
 
   expect(await listReceiptReferences(createJsonClient(server.url, token))).toEqual([reference]);
-  expect(await downloadFile(server.url, token, fileKey)).toEqual(expectedBytes);
+  expect((await createFileClient(server.url, token).getFile(fileKey)).bytes).toEqual(pdfBytes);
 });

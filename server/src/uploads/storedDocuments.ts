@@ -1,6 +1,6 @@
 import { hash } from 'node:crypto';
 import { inspectDocument } from '@bluewren/contract/documentInspection';
-import { DocumentError } from '@bluewren/contract/documentPages';
+import { DocumentError, isPdf } from '@bluewren/contract/documentPages';
 import {
   sumPageCounts,
   type DocumentReference,
@@ -12,6 +12,7 @@ import type { Customer } from '../customers/customer';
 import type { Database } from '../database/connection';
 import { getOwnedFile, readFileBytes } from '../files/fileStore';
 import { createRuleError } from '../submissions/rules';
+import { inspectInChildProcess } from './inspectionProcess';
 
 /** A document that the gateway already holds, as a submission refers to it. */
 export interface GatewayDocument {
@@ -32,9 +33,13 @@ export async function inspectStoredDocuments(
   const documents: SentDocument[] = [];
   for (const { fileKey, title } of references) {
     const file = await getOwnedFile(context.database, customer.id, fileKey);
-    const pageCount = await limitInspection(async () =>
-      inspectDocument(await readFileBytes(context, file), sumPageCounts(documents)),
-    ).catch((error: unknown) => {
+    const pageCount = await limitInspection(async () => {
+      const bytes = await readFileBytes(context, file);
+      const precedingPageCount = sumPageCounts(documents);
+      return isPdf(bytes)
+        ? inspectInChildProcess(context.inspectorArguments, { bytes, precedingPageCount })
+        : inspectDocument(bytes, precedingPageCount);
+    }).catch((error: unknown) => {
       throw error instanceof DocumentError ? createRuleError(error.key, error.params) : error;
     });
     documents.push({ fileKey: file.fileKey, title, mime: file.mime, pageCount });
