@@ -12,6 +12,8 @@ interface DetailRowProps {
   isTotal?: boolean;
 }
 
+const MAX_INLINE_VALUE_LENGTH = 60;
+
 /** A label and its value, which a screen reader reads as one item. */
 export function DetailRow({
   label,
@@ -19,7 +21,8 @@ export function DetailRow({
   labelAccessory,
   isTotal = false,
 }: DetailRowProps): ReactElement {
-  const { isStacked } = useTextLayout();
+  const hasLongValue = typeof value === 'string' && value.length > MAX_INLINE_VALUE_LENGTH;
+  const isStacked = useTextLayout().isStacked || hasLongValue;
   const variant = isTotal ? 'body' : 'label';
   return (
     <View accessible style={isStacked ? styles.stack : styles.row}>

@@ -44,7 +44,7 @@ function DebtList({ items, skippedCount }: RecordList<Debt>): ReactElement {
         icon="life-buoy"
         title={t('debts.hardship.title')}
         subtitle={t('debts.hardship.message')}
-        onPress={() => navigation.navigate('Help')}
+        onPress={() => navigation.navigate('Help', { topicId: 'hardship' })}
       />
     </>
   );
