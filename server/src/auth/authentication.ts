@@ -19,13 +19,10 @@ interface SessionRow {
   device_id: string;
   customer_id: string;
   crn: string;
-  is_last_use_stale: boolean;
 }
 
-// `last_used_at` is written at most once a minute, so most requests only read.
 const FIND_SESSION_SQL = `
-  select devices.id as device_id, customer_id, crn,
-         last_used_at < $2::timestamptz - interval '1 minute' as is_last_use_stale
+  select devices.id as device_id, customer_id, crn
   from devices join customers on customers.id = devices.customer_id
   where token_hash = $1 and token_expires_at > $2 and expires_at > $2`;
 
@@ -34,10 +31,7 @@ export function createUnauthorizedError(): HttpError {
 }
 
 /** Requires a valid session token on every route that is not marked `isPublic`. */
-export function registerAuthentication(
-  app: FastifyInstance,
-  { pool, database, clock }: ServerContext,
-): void {
+export function registerAuthentication(app: FastifyInstance, { pool, clock }: ServerContext): void {
   app.decorateRequest('customer');
   app.decorateRequest('deviceId', '');
   app.addHook('onRequest', async (request) => {
@@ -57,13 +51,6 @@ export function registerAuthentication(
     const [session] = rows;
     if (!session) {
       throw createUnauthorizedError();
-    }
-    if (session.is_last_use_stale) {
-      await database
-        .updateTable('devices')
-        .set({ last_used_at: now })
-        .where('id', '=', session.device_id)
-        .execute();
     }
     request.customer = { id: session.customer_id, crn: session.crn };
     request.deviceId = session.device_id;

@@ -26,10 +26,10 @@ test('lists only the customer’s devices, the current one first', async () => {
   ]);
 });
 
-test('records a device’s last use', async () => {
+test('records a token refresh as a device’s last use', async () => {
   const { current, other } = await registerTwoDevices();
   backend.setClockOffset(10 * 60_000);
-  await other.api.get('/home');
+  await backend.publicApi.post('/auth/refresh', { refreshToken: other.refreshToken });
 
   const [, { registeredAt, lastUsedAt }] = await listDevices(current);
 

@@ -40,7 +40,6 @@ export async function registerDevice(
         customer_id: customer.id,
         name: deviceName,
         created_at: now,
-        last_used_at: now,
         expires_at: new Date(now.getTime() + SIGN_IN_LIFETIME_MS),
       })
       .execute();

@@ -24,7 +24,7 @@ export async function rotateTokens(
   const successor = deriveSuccessorPair(settings.TOKEN_SECRET, refreshToken);
   const device = await database
     .updateTable('devices')
-    .set({ ...toTokenColumns(successor, now), last_used_at: now })
+    .set(toTokenColumns(successor, now))
     .where('revocation_token_hash', '=', hashToken(revocationToken))
     .where('refresh_token_hash', 'in', [hashToken(refreshToken), hashToken(successor.refreshToken)])
     .where('expires_at', '>', now)

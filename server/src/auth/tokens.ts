@@ -5,6 +5,8 @@ interface TokenColumns {
   token_hash: Buffer;
   token_expires_at: Date;
   refresh_token_hash: Buffer;
+  /** Written only when tokens are issued, so it lags by up to the session token's lifetime. */
+  last_used_at: Date;
 }
 
 export const SESSION_TOKEN_LIFETIME_MS = 15 * 60_000;
@@ -52,5 +54,6 @@ export function toTokenColumns({ token, refreshToken }: TokenPair, now: Date): T
     token_hash: hashToken(token),
     token_expires_at: new Date(now.getTime() + SESSION_TOKEN_LIFETIME_MS),
     refresh_token_hash: hashToken(refreshToken),
+    last_used_at: now,
   };
 }
