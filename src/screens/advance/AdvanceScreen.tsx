@@ -44,7 +44,7 @@ export function AdvanceScreen({ navigation }: ScreenProps<'Advance'>): ReactElem
               icon="life-buoy"
               title={t('advance.hardship.title')}
               subtitle={t('advance.hardship.message')}
-              onPress={() => navigation.navigate('Help')}
+              onPress={() => navigation.navigate('Help', { topicId: 'hardship' })}
             />
           </>
         )}
