@@ -1,4 +1,4 @@
-import messages from './messageCatalog';
+import messages from './messageCatalog.json' with { type: 'json' };
 
 type Catalog = typeof messages;
 
