@@ -5,8 +5,6 @@ import path from 'node:path';
 import { setTimeout as delay } from 'node:timers/promises';
 import getPort from 'get-port';
 
-export type ServerProcess = Awaited<ReturnType<typeof startServerProcess>>;
-
 const SERVER_DIRECTORY = path.join(import.meta.dirname, '../../server');
 const START_TIMEOUT_MS = 60_000;
 

@@ -6,7 +6,7 @@ import type { Confirmation } from '../../components/form/ReviewPage';
 import type { SummaryRow } from '../../components/form/SummaryRows';
 import type { ReceiptDescription } from '../receipts/receiptDescriber';
 
-export function formatDollars(dollars: number): string {
+function formatDollars(dollars: number): string {
   return formatCompactMoney(dollars * 100);
 }
 

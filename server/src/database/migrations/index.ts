@@ -4,8 +4,8 @@ import payments from './003-payments';
 import submissions from './004-submissions';
 import details from './005-details';
 import files from './006-files';
-import messages from './008-messages';
-import places from './009-places';
+import messages from './007-messages';
+import places from './008-places';
 
 /** SQL scripts by name, applied in name order. A released script is never edited. */
 export const migrationScripts: Record<string, string> = {
@@ -15,6 +15,6 @@ export const migrationScripts: Record<string, string> = {
   '004-submissions': submissions,
   '005-details': details,
   '006-files': files,
-  '008-messages': messages,
-  '009-places': places,
+  '007-messages': messages,
+  '008-places': places,
 };
