@@ -1,4 +1,4 @@
-import Joi from 'joi';
+import type Joi from 'joi';
 import { calendarDateSchema, type CalendarDate, type DateRange, type Timestamp } from './dates';
 import { reportViolation } from './validation/validate';
 

@@ -152,6 +152,21 @@ test('bars narrow a 10,000-row history to a year, then to a month', async ({ pag
   await checkScreen(page, 'payments-month');
 });
 
+test('scrolling reaches the oldest of 1,200 rows', async ({ page, phone }) => {
+  const payments = Array.from({ length: 1200 }, (_, index) =>
+    createPayment({ date: getRelativeDate(-index), type: `Payment ${index + 1}` }),
+  );
+  await phone.signInNewFamily('typical', { payments });
+  await phone.getTab('Payments').click();
+  await applyDatePreset(phone, 'All dates');
+  await phone.getHeading(/^Total paid to you/).hover();
+
+  await expect(async () => {
+    await page.mouse.wheel(0, 100_000);
+    await expect(phone.getText('Payment 1200')).toBeInViewport({ timeout: 500 });
+  }).toPass({ timeout: 30_000 });
+});
+
 test('the shared CSV holds the filtered rows, with formulas and markup as text', async ({
   page,
   phone,

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { RefreshControl } from 'react-native';
 import {
   createPayment,
   createScheduledPayment,
@@ -65,6 +66,16 @@ test('the detail agrees with Home after a refresh of Home changes the next payme
   await pressButton('$1.00');
 
   expect(await screen.findByRole('heading', { name: 'Top-up' })).toBeOnTheScreen();
+});
+
+test('pulling Payments to refresh also updates the next payment on Home', async () => {
+  const app = await renderWithSavedHistory('payments', [createScheduledPayment(2)]);
+  await app.replaceAgencyRows([createScheduledPayment(2, { amountCents: 100 })]);
+
+  await act(() => screen.UNSAFE_getAllByType(RefreshControl).at(-1)?.props.onRefresh());
+  fireEvent.press(screen.getByRole('tab', { name: 'Home' }));
+
+  expect(await screen.findByText('$1.00')).toBeOnTheScreen();
 });
 
 test('a cancelled payment is listed and marked, and is not in the total', async () => {

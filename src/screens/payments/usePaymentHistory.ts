@@ -5,6 +5,8 @@ import { useRecord, type RecordState } from '../../hooks/useRecord';
 import { getMonthCache } from '../../services/payments/monthCache';
 import { PaymentHistory } from '../../services/payments/PaymentHistory';
 import { paymentHistoryRecord } from '../../services/payments/paymentHistoryRecord';
+import { homeRecord } from '../../services/records/homeRecord';
+import { reloadRecords } from '../../services/records/recordQueries';
 
 interface PaymentHistoryResult {
   record: RecordState<PaymentMonthIndex>;
@@ -13,12 +15,18 @@ interface PaymentHistoryResult {
 }
 
 export function usePaymentHistory(): PaymentHistoryResult {
-  const { store } = useAccount();
+  const account = useAccount();
   const record = useRecord(paymentHistoryRecord);
   const months = record.data?.items;
   const history = useMemo(
-    () => months && new PaymentHistory(months, getMonthCache(store)),
-    [months, store],
+    () => months && new PaymentHistory(months, getMonthCache(account.store)),
+    [months, account],
   );
-  return { record, history };
+
+  async function refreshWithHome(): Promise<void> {
+    await record.refresh();
+    await reloadRecords(account, [homeRecord]);
+  }
+
+  return { record: { ...record, refresh: refreshWithHome }, history };
 }
