@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { CardEffects } from '../screens/cards/CardEffects';
 import { HelpEffects } from '../screens/help/HelpEffects';
-import { LetterEffects } from '../screens/letters/LetterEffects';
+import { InboxEffects } from '../screens/inbox/InboxEffects';
 import { MessageEffects } from '../screens/messages/MessageEffects';
 import { PaymentEffects } from '../screens/payments/PaymentEffects';
 import { ReceiptEffects } from '../screens/receipts/ReceiptEffects';
@@ -15,7 +15,7 @@ export function AccountEffects(): ReactElement {
       <PaymentEffects />
       <ReceiptEffects />
       <CardEffects />
-      <LetterEffects />
+      <InboxEffects />
       <VaultEffects />
       <UploadEffects />
       <MessageEffects />

@@ -4,8 +4,8 @@ import { useAccount } from '../../hooks/useAccount';
 import { useCachedFileKeys } from '../../hooks/useCachedFileKeys';
 import { useDateFormatter } from '../../hooks/useDateFormatter';
 import type { ScreenProps } from '../../navigation/types';
-import { getLetterFile } from '../../services/letters/lettersRecord';
-import { markLetterRead } from '../../services/letters/readMarks';
+import { getLetterFile, lettersRecord } from '../../services/letters/lettersRecord';
+import { listUnreadIds } from '../../services/records/InboxRecord';
 import { SaveToVaultButton } from './SaveToVaultButton';
 
 export function LetterScreen({ route }: ScreenProps<'Letter'>): ReactElement {
@@ -17,7 +17,7 @@ export function LetterScreen({ route }: ScreenProps<'Letter'>): ReactElement {
   // A letter whose download failed was never seen, so it stays unread.
   useEffect(() => {
     if (isDownloaded) {
-      void markLetterRead(account, letter);
+      void lettersRecord.markItemsRead(account, listUnreadIds([letter]));
     }
   }, [account, letter, isDownloaded]);
 

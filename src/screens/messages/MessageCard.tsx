@@ -18,7 +18,7 @@ import { findMessageFeature, resolveMessageLink } from '../../navigation/links';
 import { createPreview } from '../../services/messages/messagePreview';
 import { ReminderPill } from './ReminderPill';
 import { useFeatureLinkLabel } from './useFeatureLinkLabel';
-import { useMarkRead } from './useMessages';
+import { useMarkRead } from './useMarkRead';
 
 function MessageHeader({ message }: { message: Message }): ReactElement {
   const { t } = useTranslation();

@@ -3,7 +3,7 @@ import { useAccount } from '../../hooks/useAccount';
 import { useCachedRecord } from '../../hooks/useCachedRecord';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { messagesRecord } from '../../services/messages/messagesRecord';
-import { listUnreadIds, sendPendingReads } from '../../services/messages/readState';
+import { listUnreadIds } from '../../services/records/InboxRecord';
 import { prefetchNews } from '../../services/news/newsRecord';
 import { homeRecord } from '../../services/records/homeRecord';
 import type { RecordDefinition } from '../../services/records/recordDefinition';
@@ -30,7 +30,6 @@ export function MessageEffects(): null {
 
   useEffect(() => {
     if (isOnline) {
-      void sendPendingReads(account);
       void prefetchNews(account);
     }
   }, [account, isOnline]);

@@ -5,15 +5,18 @@ import { Chip } from '../../components/Chip';
 import { useToast } from '../../components/overlays/ToastProvider';
 import { ListPage } from '../../components/page/ListPage';
 import { EmptyState } from '../../components/states/EmptyState';
-import { listUnreadIds } from '../../services/messages/readState';
+import { useRecord } from '../../hooks/useRecord';
+import { messagesRecord } from '../../services/messages/messagesRecord';
+import { listUnreadIds } from '../../services/records/InboxRecord';
 import { MessageCard } from './MessageCard';
-import { useMarkRead, useMessages } from './useMessages';
+import { useMarkRead } from './useMarkRead';
 
 export function MessageListPage({ title, tabs }: { title: string; tabs: ReactNode }): ReactElement {
   const { t } = useTranslation();
   const showToast = useToast();
   const markRead = useMarkRead();
-  const { record, messages } = useMessages();
+  const record = useRecord(messagesRecord);
+  const messages = record.data?.items ?? [];
   const unreadIds = listUnreadIds(messages);
 
   function markAllRead(): void {

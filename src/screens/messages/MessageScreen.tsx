@@ -16,9 +16,10 @@ import { findMessageFeature } from '../../navigation/links';
 import type { ScreenProps } from '../../navigation/types';
 import { messagesRecord } from '../../services/messages/messagesRecord';
 import { createRecordQuery } from '../../services/records/recordQueries';
+import { useRecord } from '../../hooks/useRecord';
 import { FeatureLinkButton } from './FeatureLinkButton';
 import { ReminderPill } from './ReminderPill';
-import { useMarkRead, useMessages } from './useMessages';
+import { useMarkRead } from './useMarkRead';
 
 /** Says that a message is gone only once a fetch has confirmed it. */
 function MissingMessage({ record }: { record: RecordState<unknown> }): ReactElement {
@@ -47,7 +48,8 @@ export function MessageScreen({ route }: ScreenProps<'Message'>): ReactElement {
   const { t } = useTranslation();
   const { formatTimestamp } = useDateFormatter();
   const markRead = useMarkRead();
-  const { record, messages } = useMessages();
+  const record = useRecord(messagesRecord);
+  const messages = record.data?.items ?? [];
   const message = messages.find(({ id }) => id === messageId);
   const isUnread = message?.read === false;
 

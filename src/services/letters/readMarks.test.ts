@@ -12,7 +12,6 @@ import { ApiError } from '../api/ApiError';
 import { homeRecord } from '../records/homeRecord';
 import type { Account } from '../session/account';
 import { lettersRecord } from './lettersRecord';
-import { markLetterRead, sendReadMarks } from './readMarks';
 
 const backend = await startSuiteBackend();
 
@@ -27,7 +26,7 @@ async function readOfflineAndRestart() {
   const { data } = await lettersRecord.fetchLatest(account, { refresh: false });
   await homeRecord.fetchLatest(account, { refresh: false });
   vi.spyOn(account.api, 'sendRequest').mockRejectedValue(new ApiError('offline'));
-  await markLetterRead(account, data.items[0] as Letter);
+  await lettersRecord.markItemsRead(account, [(data.items[0] as Letter).id]);
   stopAllServices();
   const { session } = (await startServices(backend.serverUrl, device)).services;
   await session.unlockWithPin(TEST_PIN);
@@ -51,7 +50,7 @@ test('a read made offline lowers the saved unread count', async () => {
 test('a read made offline reaches the server', async () => {
   const account = await readOfflineAndRestart();
 
-  await sendReadMarks(account);
+  await lettersRecord.sendReadMarks(account);
 
   const { body } = await account.api.sendRequest({ path: '/letters' });
   expect(body).toMatchObject({ items: [{ read: true }, { read: false }] });
@@ -59,10 +58,10 @@ test('a read made offline reaches the server', async () => {
 
 test('sends each read mark once', async () => {
   const account = await readOfflineAndRestart();
-  await sendReadMarks(account);
+  await lettersRecord.sendReadMarks(account);
   const sendRequest = vi.spyOn(account.api, 'sendRequest');
 
-  await sendReadMarks(account);
+  await lettersRecord.sendReadMarks(account);
 
   expect(sendRequest).not.toHaveBeenCalled();
 });

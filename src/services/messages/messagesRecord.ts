@@ -1,11 +1,13 @@
 import type { Message } from '@bluewren/contract/messages';
-import type { RecordList } from '@bluewren/contract/records';
 import { homeRecord } from '../records/homeRecord';
-import { defineRecord, type RecordDefinition } from '../records/recordDefinition';
+import { InboxRecord } from '../records/InboxRecord';
 import { getRecordQueryKey, prefetchRecord } from '../records/recordQueries';
 import type { Account } from '../session/account';
 
-export const messagesRecord: RecordDefinition<RecordList<Message>> = defineRecord('/messages');
+export const messagesRecord: InboxRecord<Message> = new InboxRecord(
+  '/messages',
+  'unreadMessageCount',
+);
 
 /** Refetches the records that a new message changes if they are mounted, and otherwise when used. */
 export function invalidateMessageRecords({ queryClient }: Account): void {

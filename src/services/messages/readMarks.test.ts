@@ -9,7 +9,7 @@ import {
 import { ApiError } from '../api/ApiError';
 import { homeRecord } from '../records/homeRecord';
 import type { Account } from '../session/account';
-import { markMessagesRead, readPendingReadIds, sendPendingReads } from './readState';
+import { messagesRecord } from './messagesRecord';
 
 const backend = await startSuiteBackend();
 
@@ -26,7 +26,7 @@ async function signInWithMessage() {
 test('updates the saved unread count after a read', async () => {
   const { account, messageId } = await signInWithMessage();
 
-  await markMessagesRead(account, [messageId]);
+  await messagesRecord.markItemsRead(account, [messageId]);
 
   expect(homeRecord.readSaved(account)?.data.unreadMessageCount).toBe(0);
 });
@@ -34,20 +34,21 @@ test('updates the saved unread count after a read', async () => {
 test('sends a read that was made offline after a restart', async () => {
   const { account, device, messageId } = await signInWithMessage();
   vi.spyOn(account.api, 'sendRequest').mockRejectedValue(new ApiError('offline'));
-  await markMessagesRead(account, [messageId]);
+  await messagesRecord.markItemsRead(account, [messageId]);
   stopAllServices();
   const { services } = await startServices(backend.serverUrl, device);
   const restoredAccount = services.session.store.getState().account as Account;
 
-  await sendPendingReads(restoredAccount);
+  await messagesRecord.sendReadMarks(restoredAccount);
 
-  expect(homeRecord.readSaved(restoredAccount)?.data.unreadMessageCount).toBe(0);
+  const { data: home } = await homeRecord.fetchLatest(restoredAccount, { refresh: false });
+  expect(home.unreadMessageCount).toBe(0);
 });
 
 test('does not let a withdrawn message block the reads after it', async () => {
   const { account, messageId } = await signInWithMessage();
 
-  await markMessagesRead(account, ['withdrawn', messageId]);
+  await messagesRecord.markItemsRead(account, ['withdrawn', messageId]);
 
-  expect(readPendingReadIds(account)).toEqual([]);
+  expect(messagesRecord.listUnsentIds(account)).toEqual([]);
 });
