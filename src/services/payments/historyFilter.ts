@@ -114,7 +114,7 @@ export function selectPayments(
         getHistorySection(payment, today) === section &&
         (types.length === 0 || types.includes(payment.type)) &&
         (statuses.length === 0 || statuses.includes(getDisplayStatus(payment, today))) &&
-        matchesSearch(payment),
+        (filter.searchText === '' || matchesSearch(payment)),
     );
   return isUpcoming ? payments.reverse() : payments;
 }

@@ -43,8 +43,14 @@ function createWordMatcher(word: string): PaymentMatcher {
     resultsByText.set(text, isMatch);
     return isMatch;
   };
-  return ({ type, description, lines = [] }) =>
-    hasWord(type) || hasWord(description) || lines.some((line) => hasWord(line.label));
+  return ({ type, description, lines }) =>
+    hasWord(type) || hasWord(description) || (lines?.some((line) => hasWord(line.label)) ?? false);
+}
+
+function createTermMatcher(term: string): PaymentMatcher {
+  const matchesWord = createWordMatcher(term);
+  const matchesAmount = createAmountMatcher(term);
+  return matchesAmount ? (payment) => matchesAmount(payment) || matchesWord(payment) : matchesWord;
 }
 
 /** Matches rows that have every word or amount in `searchText`, in any order. */
@@ -52,13 +58,9 @@ export function createSearchMatcher(searchText: string): PaymentMatcher {
   const text = foldText(searchText);
   // An amount such as `$ 1 200.50` spans several terms.
   const matchesWholeAmount = createAmountMatcher(text);
-  const matchersByTerm = (text.match(/\S+/g) ?? []).map((term) => [
-    createWordMatcher(term),
-    createAmountMatcher(term),
-  ]);
+  const termMatchers = (text.match(/\S+/g) ?? []).map(createTermMatcher);
   return (payment) =>
-    matchesWholeAmount?.(payment) ||
-    matchersByTerm.every((matchers) => matchers.some((matches) => matches?.(payment)));
+    matchesWholeAmount?.(payment) || termMatchers.every((matches) => matches(payment));
 }
 
 /** Refuses an ambiguous amount such as `12,50`, which would otherwise match nothing. */
