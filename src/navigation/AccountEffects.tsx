@@ -7,9 +7,11 @@ import { PaymentEffects } from '../screens/payments/PaymentEffects';
 import { ReceiptEffects } from '../screens/receipts/ReceiptEffects';
 import { UploadEffects } from '../screens/uploads/UploadEffects';
 import { VaultEffects } from '../screens/vault/VaultEffects';
+import { useOfflinePrefetch } from './useOfflinePrefetch';
 
 /** The features' background work, such as prefetching for offline use. It renders nothing. */
 export function AccountEffects(): ReactElement {
+  useOfflinePrefetch();
   return (
     <>
       <PaymentEffects />
