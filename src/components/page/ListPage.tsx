@@ -27,6 +27,8 @@ interface ListPageProps<Item> extends PageFrameProps, PageHeadingProps {
 const SCROLL_ANCHORING = { disabled: true };
 /** How far beyond the viewport rows are mounted. */
 const DRAW_DISTANCE = 200;
+/** Spare rows that stay mounted for reuse; a fast scroll otherwise keeps adding to them. */
+const RECYCLE_POOL_SIZE = 6;
 const END_REACHED_SCREEN_COUNT = 4;
 
 /** A page with one virtualised list, and the loading, failed and offline states of its record. */
@@ -47,6 +49,7 @@ export function ListPage<Item>(props: ListPageProps<Item>): ReactElement {
         getItemType={props.getItemType}
         renderItem={({ item }) => <View style={styles.item}>{renderItem(item)}</View>}
         drawDistance={DRAW_DISTANCE}
+        maxItemsInRecyclePool={RECYCLE_POOL_SIZE}
         onEndReached={props.onEndReached}
         onEndReachedThreshold={END_REACHED_SCREEN_COUNT}
         refreshControl={refreshControl}

@@ -12,6 +12,7 @@ import { NotificationOfferCard } from '../messages/NotificationOfferCard';
 import { ReminderCard } from '../messages/ReminderCard';
 import { NextPaymentCard } from '../payments/NextPaymentCard';
 import { UnsentUploadsCard } from '../uploads/UnsentUploadsCard';
+import { PaymentsPreloader } from '../payments/PaymentsPreloader';
 import { FeatureGrid } from './FeatureGrid';
 import { featureGroups } from './featureGroups';
 import { Greeting } from './Greeting';
@@ -50,6 +51,7 @@ export function HomeScreen(): ReactElement {
         <RecordPlaceholder record={record} cardCount={1} />
       )}
       {featureGrids}
+      <PaymentsPreloader />
     </Page>
   );
 }
