@@ -1,5 +1,5 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
-import { useEffect } from 'react';
+import { useEffect, useRef } from 'react';
 import { useSessionState } from '../../hooks/useSessionState';
 import type { TabScreenProps } from '../../navigation/types';
 
@@ -11,11 +11,13 @@ export function PaymentsPreloader(): null {
   const navigation = useNavigation<TabScreenProps<'Home'>['navigation']>();
   const isUnlocked = useSessionState().status === 'unlocked';
   const isVisible = useIsFocused() && isUnlocked;
+  const hasPreloaded = useRef(false);
   useEffect(() => {
-    if (!isVisible) {
+    if (!isVisible || hasPreloaded.current) {
       return undefined;
     }
     const timer = setTimeout(() => {
+      hasPreloaded.current = true;
       // `preload` replaces the route's params, which would reset a section that was already chosen.
       if (!navigation.getState().routes.some(({ name, params }) => name === 'Payments' && params)) {
         navigation.preload('Payments');
