@@ -19,7 +19,12 @@ export function createViteConfig(mode: 'development' | 'production'): InlineConf
     plugins: [react(), workletsPlugin, airplaneModePlugin],
     resolve: { alias: [{ find: /^react-native$/, replacement: 'react-native-web' }], extensions },
     optimizeDeps: {
-      rolldownOptions: { plugins: [workletsPlugin], resolve: { extensions }, moduleTypes, transform: { define } },
+      rolldownOptions: {
+        plugins: [workletsPlugin],
+        resolve: { extensions },
+        moduleTypes,
+        transform: { define },
+      },
     },
     build: { reportCompressedSize: false, rolldownOptions: { moduleTypes } },
   };
