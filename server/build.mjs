@@ -10,6 +10,7 @@ await build({
     inspectDocument: 'src/uploads/inspectDocumentCommand.ts',
   },
   outdir: 'dist',
+  tsconfig: 'tsconfig.json',
   bundle: true,
   format: 'esm',
   platform: 'node',

@@ -1,6 +1,6 @@
 import { Picker } from '@react-native-picker/picker';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, View } from 'react-native';
 import { usePalette } from '../../theme/theme';
 import { FONT_FAMILY, textVariants } from '../../theme/typography';
 import { FieldFrame, type FieldProps } from '../fields/FieldFrame';
@@ -35,7 +35,7 @@ export function DialogSelect({
           prompt={fieldProps.label}
           selectedValue={value}
           onValueChange={(selectedValue) => onChange(selectedValue)}
-          numberOfLines={2}
+          {...Platform.select({ android: { numberOfLines: 2 } })}
           dropdownIconColor={palette.mutedText}
           style={[styles.picker, value === '' ? placeholderStyle : itemStyle]}
         >
