@@ -90,6 +90,6 @@ export async function ensureDatabase(databaseUrl: string): Promise<void> {
 export function dropDatabase(databaseUrl: string): Promise<void> {
   return executeStatement(
     replaceDatabaseName(databaseUrl, 'postgres'),
-    `drop database ${getQuotedDatabaseName(databaseUrl)} with (force)`,
+    `drop database ${getQuotedDatabaseName(databaseUrl)}`,
   );
 }
