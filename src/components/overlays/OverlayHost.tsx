@@ -30,7 +30,7 @@ export function OverlayHost({ children }: PropsWithChildren): ReactElement {
   }, []);
   return (
     <ModalRegistryContext value={registerModal}>
-      <ToastProvider>
+      <ToastProvider hasModal={modalCount > 0}>
         <Portal.Host>
           <View aria-hidden={modalCount > 0} collapsable={false} style={styles.page}>
             {children}

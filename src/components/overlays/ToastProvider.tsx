@@ -30,7 +30,10 @@ export function useToast(): ShowToast {
   return showToast;
 }
 
-export function ToastProvider({ children }: PropsWithChildren): ReactElement {
+export function ToastProvider({
+  hasModal,
+  children,
+}: PropsWithChildren<{ hasModal: boolean }>): ReactElement {
   const backgroundColor = usePalette().text;
   const bottom = useSafeAreaInsets().bottom + TOAST_BOTTOM_OFFSET;
   const [toast, setToast] = useState<{ message: string } | null>(null);
@@ -38,6 +41,13 @@ export function ToastProvider({ children }: PropsWithChildren): ReactElement {
     setToast({ message });
     AccessibilityInfo.announceForAccessibility(message);
   }, []);
+
+  // An earlier toast would cover the controls of a sheet or dialog that opens.
+  useEffect(() => {
+    if (hasModal) {
+      setToast(null);
+    }
+  }, [hasModal]);
 
   useEffect(() => {
     if (!toast) {
