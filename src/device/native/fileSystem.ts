@@ -1,19 +1,16 @@
-import { Platform } from 'react-native';
 import BlobUtil from 'react-native-blob-util';
 import { fromByteArray, toByteArray } from 'react-native-quick-base64';
 import type { FileSystem } from '../file';
-import { deleteIfPresent, prepareTarget, resolvePath, toFileUri } from './privateDirectory';
+import {
+  deleteIfPresent,
+  listEntries,
+  prepareTarget,
+  resolvePath,
+  toFileUri,
+} from './privateDirectory';
+import { deleteTemporaryEntries } from './temporaryDirectories';
 
 const { fs } = BlobUtil;
-
-async function listEntries(absolutePath: string): Promise<string[]> {
-  return (await fs.isDir(absolutePath)) ? fs.ls(absolutePath) : [];
-}
-
-function getTemporaryDirectories(): string[] {
-  const { CacheDir, DocumentDir } = fs.dirs;
-  return Platform.OS === 'ios' ? [CacheDir, `${DocumentDir}/../tmp`] : [CacheDir];
-}
 
 export const nativeFileSystem: FileSystem = {
   readBytes: async (path) => toByteArray(await fs.readFile(resolvePath(path), 'base64')),
@@ -39,11 +36,5 @@ export const nativeFileSystem: FileSystem = {
   deletePath: (path) => deleteIfPresent(resolvePath(path)),
   getUri: async (path) => toFileUri(resolvePath(path)),
 
-  async clearTemporaryFiles() {
-    for (const directory of getTemporaryDirectories()) {
-      const names = await listEntries(directory);
-      // The system keeps entries of its own here, which the app has no permission to delete.
-      await Promise.allSettled(names.map((name) => fs.unlink(`${directory}/${name}`)));
-    }
-  },
+  clearTemporaryFiles: () => deleteTemporaryEntries(() => true),
 };

@@ -11,6 +11,10 @@ export function toFileUri(absolutePath: string): string {
   return `file://${absolutePath.split('/').map(encodeURIComponent).join('/')}`;
 }
 
+export async function listEntries(absolutePath: string): Promise<string[]> {
+  return (await fs.isDir(absolutePath)) ? fs.ls(absolutePath) : [];
+}
+
 /** blob-util's `mkdir` is recursive, but rejects when the directory exists. */
 export async function ensureDirectory(absolutePath: string): Promise<void> {
   try {
