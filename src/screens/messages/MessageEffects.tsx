@@ -18,7 +18,7 @@ function revalidateRecord(account: Account, definition: RecordDefinition<unknown
   });
 }
 
-/** Keeps Home's summary and the saved list of messages consistent, and sends offline reads. */
+/** Keeps Home's summary and the saved list of messages consistent, and prefetches news. */
 export function MessageEffects(): null {
   const account = useAccount();
   const isOnline = useIsOnline();
