@@ -1,16 +1,8 @@
-import { useCallback, useSyncExternalStore } from 'react';
-import { languages, type Language, type LanguageCode } from '../i18n/languages';
-import { useServices } from './useServices';
+import { createContext, use, type Context } from 'react';
+import { languages, type Language } from '../i18n/languages';
 
-/** Every icon and list row calls this, so it avoids `useTranslation`, which copies `i18n` on mount. */
+export const LanguageContext: Context<Language> = createContext<Language>(languages.en);
+
 export function useLanguage(): Language {
-  const { i18n } = useServices();
-  const subscribe = useCallback(
-    (listener: () => void) => {
-      i18n.on('languageChanged', listener);
-      return () => i18n.off('languageChanged', listener);
-    },
-    [i18n],
-  );
-  return useSyncExternalStore(subscribe, () => languages[i18n.language as LanguageCode]);
+  return use(LanguageContext);
 }

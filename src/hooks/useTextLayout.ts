@@ -1,19 +1,19 @@
-import { useWindowDimensions } from 'react-native';
-import { useDevice } from './useServices';
+import { createContext, use, type Context } from 'react';
 
 export interface TextLayout {
   fontScale: number;
-  /** Window width divided by the font scale: the width as the text experiences it. */
+  /** Window width divided by the font scale. */
   scaledWidth: number;
   /** True when text that normally sits side by side must stack. */
   isStacked: boolean;
 }
 
-const MIN_SIDE_BY_SIDE_WIDTH = 280;
+export const TextLayoutContext: Context<TextLayout | null> = createContext<TextLayout | null>(null);
 
 export function useTextLayout(): TextLayout {
-  const { width } = useWindowDimensions();
-  const fontScale = useDevice().system.getFontScale();
-  const scaledWidth = width / fontScale;
-  return { fontScale, scaledWidth, isStacked: scaledWidth < MIN_SIDE_BY_SIDE_WIDTH };
+  const textLayout = use(TextLayoutContext);
+  if (!textLayout) {
+    throw new Error('useTextLayout requires a TextLayoutContext provider.');
+  }
+  return textLayout;
 }

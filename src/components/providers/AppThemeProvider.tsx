@@ -2,9 +2,9 @@ import type { PropsWithChildren, ReactElement } from 'react';
 import { StatusBar, StyleSheet, useColorScheme, View } from 'react-native';
 import { PaperProvider } from 'react-native-paper';
 import { useStore } from 'zustand';
-import { useLanguage } from '../hooks/useLanguage';
-import { useServices } from '../hooks/useServices';
-import { darkTheme, lightTheme } from '../theme/theme';
+import { useLanguage } from '../../hooks/useLanguage';
+import { useServices } from '../../hooks/useServices';
+import { darkTheme, lightTheme } from '../../theme/theme';
 
 /** Applies the chosen appearance and the language's layout direction. */
 export function AppThemeProvider({ children }: PropsWithChildren): ReactElement {
