@@ -1,12 +1,13 @@
-import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import type { FlashListProps, FlashListRef } from '@shopify/flash-list';
 import type { ReactElement, ReactNode, Ref } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 import { PAGE_GUTTER, SECTION_GAP } from '../../theme/metrics';
 import { IncompleteListNotice } from '../states/IncompleteListNotice';
 import { RecordPlaceholder } from '../states/RecordPlaceholder';
 import { PageFrame, type PageFrameProps } from './PageFrame';
 import { PageHeading, type PageHeadingProps } from './PageHeading';
 import { useRefreshControl } from './useRefreshControl';
+import { VirtualList } from './VirtualList';
 
 interface ListPageProps<Item> extends PageFrameProps, PageHeadingProps {
   items: readonly Item[];
@@ -23,13 +24,11 @@ interface ListPageProps<Item> extends PageFrameProps, PageHeadingProps {
   listRef?: Ref<FlashListRef<Item>>;
 }
 
-// Otherwise FlashList scrolls to keep an old row in view when a filter replaces the items.
-const SCROLL_ANCHORING = { disabled: true };
-/** How far beyond the viewport rows are mounted. */
-const DRAW_DISTANCE = 200;
-/** Spare rows that stay mounted for reuse; a fast scroll otherwise keeps adding to them. */
-const RECYCLE_POOL_SIZE = 6;
 const END_REACHED_SCREEN_COUNT = 4;
+
+function PaddedCell({ style, ...viewProps }: ViewProps): ReactElement {
+  return <View {...viewProps} style={[style, styles.item]} />;
+}
 
 /** A page with one virtualised list, and the loading, failed and offline states of its record. */
 export function ListPage<Item>(props: ListPageProps<Item>): ReactElement {
@@ -42,19 +41,17 @@ export function ListPage<Item>(props: ListPageProps<Item>): ReactElement {
       onBack={props.onBack}
       footer={props.footer}
     >
-      <FlashList
+      <VirtualList
         ref={props.listRef}
         data={props.items}
         keyExtractor={props.getItemKey}
         getItemType={props.getItemType}
-        renderItem={({ item }) => <View style={styles.item}>{renderItem(item)}</View>}
-        drawDistance={DRAW_DISTANCE}
-        maxItemsInRecyclePool={RECYCLE_POOL_SIZE}
+        renderItem={({ item }) => renderItem(item)}
+        CellRendererComponent={PaddedCell}
         onEndReached={props.onEndReached}
         onEndReachedThreshold={END_REACHED_SCREEN_COUNT}
         refreshControl={refreshControl}
         keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={SCROLL_ANCHORING}
         contentContainerStyle={styles.content}
         ListHeaderComponent={
           <View style={styles.header}>

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useRef, useState, type ReactElement } from 'react';
+import { useMemo, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type ScrollView } from 'react-native';
 import { Chip } from '../../components/Chip';
@@ -9,6 +9,7 @@ import { NavigationRow } from '../../components/NavigationRow';
 import { Page } from '../../components/page/Page';
 import { EmptyState } from '../../components/states/EmptyState';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useIsFirstFrame } from '../../hooks/useIsFirstFrame';
 import type { ScreenProps } from '../../navigation/types';
 import { searchAnswers } from '../../services/help/searchAnswers';
 import { ContactCard } from './ContactCard';
@@ -19,23 +20,31 @@ import { useAgencyContacts } from './useAgencyContacts';
 type CategoryFilter = TopicCategory | 'all';
 
 const CATEGORY_FILTERS: CategoryFilter[] = ['all', ...TOPIC_CATEGORIES];
+/** Enough topics to fill a phone's viewport. */
+const FIRST_FRAME_TOPIC_COUNT = 7;
 
 function HelpPage({ linkedTopicId }: { linkedTopicId?: TopicId }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const contactsState = useAgencyContacts();
+  const isFirstFrame = useIsFirstFrame();
   const scrollRef = useRef<ScrollView>(null);
   const [searchText, setSearchText] = useState('');
   const [category, setCategory] = useState<CategoryFilter>('all');
 
   const isSearching = searchText.trim() !== '';
   // The linked topic comes first, so that its answer is visible without scrolling.
-  const allTopics = listTopics(t).sort(
-    (first, second) => Number(second.id === linkedTopicId) - Number(first.id === linkedTopicId),
+  const allTopics = useMemo(
+    () =>
+      listTopics(t).sort(
+        (first, second) => Number(second.id === linkedTopicId) - Number(first.id === linkedTopicId),
+      ),
+    [t, linkedTopicId],
   );
   const topics = isSearching
     ? searchAnswers(allTopics, searchText)
     : allTopics.filter((topic) => category === 'all' || topic.category === category);
+  const mountedTopics = isFirstFrame ? topics.slice(0, FIRST_FRAME_TOPIC_COUNT) : topics;
   useAnnouncement(isSearching ? t('help.resultCount', { total: topics.length }) : undefined);
 
   return (
@@ -72,7 +81,7 @@ function HelpPage({ linkedTopicId }: { linkedTopicId?: TopicId }): ReactElement 
         </>
       )}
       <View style={styles.topics}>
-        {topics.map((topic) => (
+        {mountedTopics.map((topic) => (
           <TopicCard
             key={topic.id}
             topic={topic}
@@ -89,7 +98,7 @@ function HelpPage({ linkedTopicId }: { linkedTopicId?: TopicId }): ReactElement 
           />
         )}
       </View>
-      <ContactCard {...contactsState} />
+      {!isFirstFrame && <ContactCard {...contactsState} />}
     </Page>
   );
 }
