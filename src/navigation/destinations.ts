@@ -42,3 +42,11 @@ export function createNavigationAction({ name, params }: Destination): Navigatio
   // A nested navigator reacts to its params only when their identity changes.
   return CommonActions.navigate(name, params && { ...params }, { pop: true });
 }
+
+/** Like `createNavigationAction`, for a tab to dispatch. It reaches another tab in one render, not two. */
+export function createTabNavigationAction(destination: Destination): NavigationAction {
+  if (destination.name === 'Tabs' && destination.params?.screen) {
+    return CommonActions.navigate(destination.params.screen, destination.params.params);
+  }
+  return createNavigationAction(destination);
+}

@@ -8,7 +8,7 @@ import { CountBadge } from '../../components/CountBadge';
 import { IconCircle } from '../../components/IconCircle';
 import { Touchable } from '../../components/Touchable';
 import { useTextLayout } from '../../hooks/useTextLayout';
-import { createNavigationAction, destinations } from '../../navigation/destinations';
+import { createTabNavigationAction, destinations } from '../../navigation/destinations';
 import { useUnreadCounts } from '../inbox/useUnreadCounts';
 import { tileIcons, type FeatureGroup, type TileId } from './featureGroups';
 
@@ -31,7 +31,7 @@ export function FeatureGrid({ group }: { group: FeatureGroup }): ReactElement {
             <Touchable
               key={tileId}
               aria-label={unreadCount > 0 ? t('common.withUnread', { label, unreadCount }) : label}
-              onPress={() => navigation.dispatch(createNavigationAction(destinations[tileId]))}
+              onPress={() => navigation.dispatch(createTabNavigationAction(destinations[tileId]))}
               style={[styles.tile, isList && styles.listTile, { width: `${100 / columnCount}%` }]}
             >
               <View>

@@ -43,6 +43,13 @@ function LegendItem({ color, label }: { color: keyof Palette; label: string }): 
   );
 }
 
+function TotalAnnouncement({ message }: { message: string }): null {
+  const isUnlocked = useSessionState().status === 'unlocked';
+  // The screen stays mounted behind other screens and the PIN, where it must not speak an amount.
+  useAnnouncement(useIsFocused() && isUnlocked ? message : undefined);
+  return null;
+}
+
 /** The total and the bar chart of the listed rows. */
 export const SummaryCard: ComponentType<SummaryCardProps> = memo(function SummaryCard({
   history,
@@ -60,11 +67,9 @@ export const SummaryCard: ComponentType<SummaryCardProps> = memo(function Summar
   const { incomingCents, outgoingCents } = cashFlow;
   const label = describeTotal(t, useDateFormatter(), query);
   const total = formatMoney(getNetCents(cashFlow));
-  const isUnlocked = useSessionState().status === 'unlocked';
-  // The screen stays mounted behind other screens and the PIN, where it must not speak an amount.
-  useAnnouncement(useIsFocused() && isUnlocked ? `${label}, ${total}` : undefined);
   return (
     <Card style={styles.card}>
+      <TotalAnnouncement message={`${label}, ${total}`} />
       <View accessible role="heading" aria-label={`${label}, ${total}`} style={styles.row}>
         <AppText variant="label" color="mutedText" style={styles.text}>
           {label}
