@@ -36,15 +36,7 @@ body,
   flex-direction: column;
 }
 
-/* A phone mirrors text alignment in a right-to-left layout; a browser does not. */
-[dir='rtl'] :not(input, textarea)[style*='text-align: left'] {
-  text-align: right !important;
-}
-[dir='rtl'] :not(input, textarea)[style*='text-align: right'] {
-  text-align: left !important;
-}
-
 /* A phone detaches inactive tabs; a browser leaves them focusable behind the active one. */
 [style*='z-index: -1'] > [aria-hidden='true'] {
-  visibility: hidden;
+  content-visibility: hidden;
 }

@@ -1,10 +1,11 @@
 import { textVariants } from '../../src/theme/typography';
 import { fontScaleSetting } from './controls/phoneSettings';
+import { findStyleSelector } from './styleSelectors';
 
 function createScalingRules(fontScale: number): string {
   const variantRules = Object.values(textVariants).map(
     ({ fontSize, lineHeight, maxScale }) =>
-      `[style*='font-size: ${fontSize}px'][style*='line-height: ${lineHeight}px'] {
+      `${findStyleSelector('font-size', `${fontSize}px`)}${findStyleSelector('line-height', `${lineHeight}px`)} {
         font-size: ${fontSize * Math.min(fontScale, maxScale)}px !important;
         line-height: ${lineHeight * Math.min(fontScale, maxScale)}px !important;
       }`,

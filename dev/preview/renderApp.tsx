@@ -7,11 +7,13 @@ import { createApp } from '../../src/createApp';
 import { layoutDirectionStore } from './device/coreCapabilities';
 import { createBrowserDevice } from './device/createBrowserDevice';
 import { startFontScaling } from './fontScaling';
+import { mirrorTextAlignment } from './textMirroring';
 
 const previewConfig: AppConfig = { apiUrl: '/api', hasAndroidMapsKey: false };
 
 export async function renderApp(rootElement: HTMLElement): Promise<void> {
   startFontScaling();
+  mirrorTextAlignment();
   const App = createApp(createBrowserDevice(), previewConfig);
 
   function PreviewRoot(): ReactElement {

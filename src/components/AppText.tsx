@@ -1,7 +1,7 @@
-import type { ReactElement, ReactNode } from 'react';
+import { memo, type ComponentType, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, Text, type TextProps } from 'react-native';
 import type { Palette } from '../theme/colors';
-import { usePalette } from '../theme/theme';
+import { useAppTheme } from '../theme/theme';
 import {
   FONT_FAMILY,
   fontWeights,
@@ -20,10 +20,7 @@ export interface AppTextProps extends TextProps {
   isNumeric?: boolean;
 }
 
-// React Native mirrors `left` and `right` text alignment in a right-to-left layout.
-const textAlignments = { start: 'left', center: 'center', end: 'right' } as const;
-
-export function AppText({
+export const AppText: ComponentType<AppTextProps> = memo(function AppText({
   variant = 'body',
   weight = textVariants[variant].weight,
   color = 'text',
@@ -32,24 +29,36 @@ export function AppText({
   style,
   ...textProps
 }: AppTextProps): ReactElement {
-  const palette = usePalette();
-  const { fontSize, lineHeight, maxScale } = textVariants[variant];
   const textStyle = [
-    styles.text,
+    variantStyles[variant],
     styles[weight],
+    styles[align],
     isNumeric && styles.numeric,
-    { fontSize, lineHeight, color: palette[color], textAlign: textAlignments[align] },
+    useAppTheme().foregrounds[color],
     style,
   ];
+  const { maxScale } = textVariants[variant];
   return <Text maxFontSizeMultiplier={maxScale} style={textStyle} {...textProps} />;
-}
+});
+
+const variantStyles = StyleSheet.create(
+  Object.fromEntries(
+    Object.entries(textVariants).map(([variant, { fontSize, lineHeight }]) => [
+      variant,
+      // The agency's English text keeps its own direction inside an Arabic page.
+      { fontFamily: FONT_FAMILY, fontSize, lineHeight, writingDirection: 'auto' } as const,
+    ]),
+  ),
+);
 
 const styles = StyleSheet.create({
-  // The agency's English text keeps its own direction inside an Arabic page.
-  text: { fontFamily: FONT_FAMILY, writingDirection: 'auto' },
   regular: { fontWeight: fontWeights.regular },
   medium: { fontWeight: fontWeights.medium },
   semibold: { fontWeight: fontWeights.semibold },
   bold: { fontWeight: fontWeights.bold },
+  // React Native mirrors `left` and `right` text alignment in a right-to-left layout.
+  start: { textAlign: 'left' },
+  center: { textAlign: 'center' },
+  end: { textAlign: 'right' },
   numeric: { fontVariant: ['tabular-nums'] },
 });

@@ -1,7 +1,7 @@
 import type { PropsWithChildren, ReactElement, ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { CARD_RADIUS, CARD_SHADOW } from '../theme/metrics';
-import { usePalette } from '../theme/theme';
+import { useAppTheme } from '../theme/theme';
 import { AppText } from './AppText';
 
 interface CardProps extends PropsWithChildren {
@@ -12,9 +12,9 @@ interface CardProps extends PropsWithChildren {
 }
 
 export function Card({ title, accessory, style, children }: CardProps): ReactElement {
-  const backgroundColor = usePalette().card;
+  const { backgrounds } = useAppTheme();
   return (
-    <View style={[styles.card, { backgroundColor }, style]}>
+    <View style={[styles.card, backgrounds.card, style]}>
       {title !== undefined && (
         <View style={styles.titleRow}>
           <AppText variant="heading" role="heading" style={styles.title}>

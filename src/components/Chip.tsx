@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { MIN_TOUCH_SIZE } from '../theme/metrics';
-import { usePalette } from '../theme/theme';
+import { useAppTheme } from '../theme/theme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
@@ -26,7 +26,7 @@ export function Chip({
   isChecked,
   accessibilityLabel = label,
 }: ChipProps): ReactElement {
-  const palette = usePalette();
+  const { backgrounds } = useAppTheme();
   const color = isChecked ? 'onBrand' : 'brand';
   const leadingIcon = isChecked ? 'check' : icon;
   return (
@@ -37,9 +37,7 @@ export function Chip({
       onPress={() => onPress()}
       style={styles.target}
     >
-      <View
-        style={[styles.chip, { backgroundColor: isChecked ? palette.brand : palette.brandTint }]}
-      >
+      <View style={[styles.chip, isChecked ? backgrounds.brand : backgrounds.brandTint]}>
         {leadingIcon && <Icon name={leadingIcon} size={16} color={color} />}
         <AppText variant="label" weight="semibold" color={color} style={styles.label}>
           {label}

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { memo, type ComponentType, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTextLayout } from '../hooks/useTextLayout';
 import { AppText } from './AppText';
@@ -15,7 +15,7 @@ interface DetailRowProps {
 const MAX_INLINE_VALUE_LENGTH = 60;
 
 /** A label and its value, which a screen reader reads as one item. */
-export function DetailRow({
+export const DetailRow: ComponentType<DetailRowProps> = memo(function DetailRow({
   label,
   value,
   labelAccessory,
@@ -51,7 +51,7 @@ export function DetailRow({
       )}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: 16 },

@@ -1,5 +1,5 @@
 import { Feather, type FeatherIconName } from '@react-native-vector-icons/feather/static';
-import type { ReactElement } from 'react';
+import { memo, type ComponentType, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useLanguage } from '../hooks/useLanguage';
 import type { Palette } from '../theme/colors';
@@ -16,7 +16,11 @@ interface IconProps {
 const DIRECTIONAL_ICON_PATTERN = /left|right|^log-|^send$/;
 
 /** A decorative icon. The control or text beside it carries the accessible name. */
-export function Icon({ name, size = 20, color = 'text' }: IconProps): ReactElement {
+export const Icon: ComponentType<IconProps> = memo(function Icon({
+  name,
+  size = 20,
+  color = 'text',
+}: IconProps): ReactElement {
   const palette = usePalette();
   const isMirrored = useLanguage().direction === 'rtl' && DIRECTIONAL_ICON_PATTERN.test(name);
   return (
@@ -28,6 +32,6 @@ export function Icon({ name, size = 20, color = 'text' }: IconProps): ReactEleme
       style={isMirrored && styles.mirrored}
     />
   );
-}
+});
 
 const styles = StyleSheet.create({ mirrored: { transform: [{ scaleX: -1 }] } });

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { MIN_TOUCH_SIZE } from '../theme/metrics';
-import { usePalette } from '../theme/theme';
+import { useAppTheme } from '../theme/theme';
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
 
@@ -22,8 +22,8 @@ export function IconButton({
   variant = 'header',
   isDisabled = false,
 }: IconButtonProps): ReactElement {
-  const palette = usePalette();
-  const backgroundColors = { header: palette.page, tinted: palette.brandTint, plain: undefined };
+  const { backgrounds } = useAppTheme();
+  const variantStyles = { header: backgrounds.page, tinted: backgrounds.brandTint, plain: null };
   return (
     <Touchable
       aria-label={label}
@@ -31,7 +31,7 @@ export function IconButton({
       onPress={() => onPress()}
       style={[styles.target, isDisabled && styles.disabled]}
     >
-      <View style={[styles.circle, { backgroundColor: backgroundColors[variant] }]}>
+      <View style={[styles.circle, variantStyles[variant]]}>
         <Icon name={icon} color={iconColors[variant]} />
       </View>
     </Touchable>

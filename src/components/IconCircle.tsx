@@ -1,7 +1,7 @@
-import type { ReactElement } from 'react';
+import { memo, type ComponentType, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Tone } from '../theme/colors';
-import { usePalette } from '../theme/theme';
+import { useAppTheme } from '../theme/theme';
 import { Icon, type IconName } from './Icon';
 
 interface IconCircleProps {
@@ -10,14 +10,18 @@ interface IconCircleProps {
   size?: number;
 }
 
-export function IconCircle({ icon, tone = 'brand', size = 40 }: IconCircleProps): ReactElement {
-  const backgroundColor = usePalette()[`${tone}Tint`];
+export const IconCircle: ComponentType<IconCircleProps> = memo(function IconCircle({
+  icon,
+  tone = 'brand',
+  size = 40,
+}: IconCircleProps): ReactElement {
+  const background = useAppTheme().backgrounds[`${tone}Tint`];
   return (
-    <View style={[styles.circle, { width: size, height: size, backgroundColor }]}>
+    <View style={[styles.circle, background, { width: size, height: size }]}>
       <Icon name={icon} size={Math.round(size * 0.48)} color={tone} />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   circle: { borderRadius: 999, alignItems: 'center', justifyContent: 'center' },

@@ -1,7 +1,7 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { CARD_SHADOW, CONTROL_RADIUS } from '../theme/metrics';
-import { usePalette } from '../theme/theme';
+import { useAppTheme } from '../theme/theme';
 import { Touchable } from './Touchable';
 
 interface ListCardProps extends PropsWithChildren {
@@ -17,7 +17,7 @@ export function ListCard({
   style,
   children,
 }: ListCardProps): ReactElement {
-  const cardStyle = [styles.card, { backgroundColor: usePalette().card }, style];
+  const cardStyle = [styles.card, useAppTheme().backgrounds.card, style];
   if (!onPress) {
     return <View style={cardStyle}>{children}</View>;
   }

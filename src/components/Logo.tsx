@@ -1,7 +1,13 @@
-import type { ReactElement } from 'react';
+import { memo, type ComponentType, type ReactElement } from 'react';
 import Svg, { Circle, Path, Rect } from 'react-native-svg';
 
-export function Logo({ size }: { size: number }): ReactElement {
+interface LogoProps {
+  size: number;
+}
+
+export const Logo: ComponentType<LogoProps> = memo(function Logo({
+  size,
+}: LogoProps): ReactElement {
   return (
     <Svg aria-hidden width={size} height={size} viewBox="0 0 64 64">
       <Rect width={64} height={64} rx={16} fill="#1560cf" />
@@ -18,4 +24,4 @@ export function Logo({ size }: { size: number }): ReactElement {
       <Path d="M31 48v6M37 48v6" stroke="#fff" strokeWidth={1.8} strokeLinecap="round" />
     </Svg>
   );
-}
+});

@@ -4,7 +4,7 @@ import { useAnnouncement } from '../hooks/useAnnouncement';
 import { useTextLayout } from '../hooks/useTextLayout';
 import type { Tone } from '../theme/colors';
 import { CONTROL_RADIUS } from '../theme/metrics';
-import { usePalette } from '../theme/theme';
+import { useAppTheme } from '../theme/theme';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 
@@ -31,14 +31,14 @@ export function Notice({
   icon = iconsByTone[tone],
   children,
 }: NoticeProps): ReactElement {
-  const backgroundColor = usePalette()[`${tone}Tint`];
+  const background = useAppTheme().backgrounds[`${tone}Tint`];
   const { isStacked } = useTextLayout();
   const isAlert = tone === 'danger';
   useAnnouncement(isAlert ? [title, message].filter(Boolean).join('. ') : undefined);
   return (
     <View
       role={isAlert ? 'alert' : undefined}
-      style={[styles.notice, !isStacked && styles.row, { backgroundColor }]}
+      style={[styles.notice, !isStacked && styles.row, background]}
     >
       <Icon name={icon} color={tone} />
       <View style={isStacked ? styles.stackedText : styles.text}>

@@ -23,8 +23,9 @@ export function RowContent({
   trailing,
 }: RowContentProps): ReactElement {
   const { isStacked } = useTextLayout();
+  const iconCircle = icon && <IconCircle icon={icon} tone={tone} />;
   const text = (
-    <View>
+    <View style={!isStacked && styles.fill}>
       <AppText weight="semibold">{title}</AppText>
       {subtitle !== undefined && (
         <AppText variant="label" color="mutedText">
@@ -33,20 +34,30 @@ export function RowContent({
       )}
     </View>
   );
-  return (
-    <View style={styles.content}>
-      <View style={styles.row}>
-        {icon && <IconCircle icon={icon} tone={tone} />}
-        <View style={styles.fill}>{!isStacked && text}</View>
-        {trailing}
+  if (isStacked) {
+    return (
+      <View style={[styles.content, styles.stack]}>
+        <View style={styles.row}>
+          {iconCircle}
+          <View style={styles.fill} />
+          {trailing}
+        </View>
+        {text}
       </View>
-      {isStacked && text}
+    );
+  }
+  return (
+    <View style={[styles.content, styles.row]}>
+      {iconCircle}
+      {text}
+      {trailing}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { minHeight: 40, justifyContent: 'center', gap: 4 },
+  content: { minHeight: 40 },
+  stack: { justifyContent: 'center', gap: 4 },
   row: { flexDirection: 'row', alignItems: 'center', gap: 12 },
   fill: { flex: 1 },
 });

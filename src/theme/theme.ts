@@ -6,15 +6,17 @@ import {
   type MD3Theme,
 } from 'react-native-paper';
 import { darkPalette, lightPalette, type Palette } from './colors';
+import { createColorStyles, type ColorStyles } from './colorStyles';
 import { FONT_FAMILY } from './typography';
 
-export interface AppTheme extends MD3Theme {
+export interface AppTheme extends MD3Theme, ColorStyles {
   palette: Palette;
 }
 
 function createTheme(baseTheme: MD3Theme, palette: Palette): AppTheme {
   return {
     ...baseTheme,
+    ...createColorStyles(palette),
     palette,
     fonts: configureFonts({ config: { fontFamily: FONT_FAMILY, letterSpacing: 0 } }),
     colors: {

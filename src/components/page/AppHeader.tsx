@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { memo, type ComponentType, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -13,7 +13,10 @@ interface AppHeaderProps {
   action?: ReactNode;
 }
 
-export function AppHeader({ onBack, action }: AppHeaderProps): ReactElement {
+export const AppHeader: ComponentType<AppHeaderProps> = memo(function AppHeader({
+  onBack,
+  action,
+}: AppHeaderProps): ReactElement {
   const { t } = useTranslation();
   const palette = usePalette();
   const paddingTop = useSafeAreaInsets().top + 6;
@@ -34,7 +37,7 @@ export function AppHeader({ onBack, action }: AppHeaderProps): ReactElement {
       <View style={styles.slot}>{action}</View>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   header: {

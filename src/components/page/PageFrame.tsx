@@ -4,7 +4,7 @@ import { KeyboardAvoidingView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { RecordState } from '../../hooks/useRecord';
 import { PAGE_GUTTER } from '../../theme/metrics';
-import { usePalette } from '../../theme/theme';
+import { useAppTheme } from '../../theme/theme';
 import { AppHeader } from './AppHeader';
 import { ConnectionBanner } from './ConnectionBanner';
 
@@ -29,7 +29,7 @@ export function PageFrame({
   const navigation = useNavigation();
   const route = useRoute();
   const insets = useSafeAreaInsets();
-  const backgroundColor = usePalette().page;
+  const { backgrounds } = useAppTheme();
   const navigatorState = navigation.getState();
   const isTab = navigatorState?.type === 'tab';
   const isRoot = isTab || navigatorState?.routes[0]?.key === route.key;
@@ -39,7 +39,7 @@ export function PageFrame({
     paddingBottom: isTab ? 0 : insets.bottom,
   };
   return (
-    <KeyboardAvoidingView behavior="padding" style={[styles.fill, { backgroundColor }]}>
+    <KeyboardAvoidingView behavior="padding" style={[styles.fill, backgrounds.page]}>
       <AppHeader onBack={onBack === undefined ? defaultOnBack : onBack} action={headerAction} />
       <ConnectionBanner record={record} />
       <View style={[styles.fill, safeAreaStyle]}>

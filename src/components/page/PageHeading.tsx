@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { memo, type ComponentType, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../AppText';
 
@@ -9,7 +9,7 @@ export interface PageHeadingProps {
   titleAccessory?: ReactNode;
 }
 
-export function PageHeading({
+export const PageHeading: ComponentType<PageHeadingProps> = memo(function PageHeading({
   title,
   subtitle,
   titleAccessory,
@@ -28,7 +28,7 @@ export function PageHeading({
       {subtitle !== undefined && <AppText color="mutedText">{subtitle}</AppText>}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   heading: { gap: 4 },

@@ -1,7 +1,7 @@
 import { formatFinancialYear, type FinancialYear } from '@bluewren/contract/financialYears';
 import { findEstimate, type IncomeEstimateRecord } from '@bluewren/contract/incomeEstimates';
 import { StackActions, useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { memo, type ComponentType, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { NavigationRow } from '../../components/NavigationRow';
 import { formatFamilyIncome } from './describeEstimate';
@@ -11,7 +11,10 @@ interface LaterYearRowsProps {
   shownYear: FinancialYear;
 }
 
-export function LaterYearRows({ estimates, shownYear }: LaterYearRowsProps): ReactElement[] {
+export const LaterYearRows: ComponentType<LaterYearRowsProps> = memo(function LaterYearRows({
+  estimates,
+  shownYear,
+}: LaterYearRowsProps): ReactElement[] {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const laterYears = estimates.openYears.filter((financialYear) => financialYear > shownYear);
@@ -27,4 +30,4 @@ export function LaterYearRows({ estimates, shownYear }: LaterYearRowsProps): Rea
       />
     );
   });
-}
+});

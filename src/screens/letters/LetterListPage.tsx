@@ -53,12 +53,7 @@ export function LetterListPage({ title, tabs }: { title: string; tabs: ReactNode
       items={searchLetters(letters, query, formatIssueDate)}
       getItemKey={(letter) => letter.id}
       renderItem={(letter) => (
-        <LetterRow
-          letter={letter}
-          dateText={formatIssueDate(letter)}
-          isDownloaded={cachedFileKeys?.has(letter.fileKey) ?? false}
-          onPress={() => navigation.navigate('Letter', { letter })}
-        />
+        <LetterRow letter={letter} isDownloaded={cachedFileKeys?.has(letter.fileKey) ?? false} />
       )}
       emptyState={
         <EmptyState

@@ -1,5 +1,6 @@
 import type { Letter } from '@bluewren/contract/letters';
-import type { ReactElement } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { memo, type ComponentType, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { AppText } from '../../components/AppText';
@@ -7,23 +8,22 @@ import { Icon } from '../../components/Icon';
 import { IconCircle } from '../../components/IconCircle';
 import { ListCard } from '../../components/ListCard';
 import { Pill } from '../../components/Pill';
+import { useDateFormatter } from '../../hooks/useDateFormatter';
 import { useTextLayout } from '../../hooks/useTextLayout';
 
 interface LetterRowProps {
   letter: Letter;
-  dateText: string;
   isDownloaded: boolean;
-  onPress(): void;
 }
 
-export function LetterRow({
+export const LetterRow: ComponentType<LetterRowProps> = memo(function LetterRow({
   letter,
-  dateText,
   isDownloaded,
-  onPress,
 }: LetterRowProps): ReactElement {
   const { t } = useTranslation();
   const { isStacked } = useTextLayout();
+  const navigation = useNavigation();
+  const dateText = useDateFormatter().formatTimestamp(letter.issuedAt, 'long');
   const isUnread = !letter.read;
   const labelParts = [
     isUnread && t('letters.unread'),
@@ -34,7 +34,7 @@ export function LetterRow({
   return (
     <ListCard
       accessibilityLabel={labelParts.filter(Boolean).join(', ')}
-      onPress={onPress}
+      onPress={() => navigation.navigate('Letter', { letter })}
       style={styles.row}
     >
       {!isStacked && (
@@ -53,7 +53,7 @@ export function LetterRow({
       <Icon name="chevron-right" />
     </ListCard>
   );
-}
+});
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: 12 },

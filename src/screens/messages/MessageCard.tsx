@@ -1,6 +1,6 @@
 import type { Message } from '@bluewren/contract/messages';
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { memo, type ComponentType, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Divider } from 'react-native-paper';
@@ -20,7 +20,11 @@ import { ReminderPill } from './ReminderPill';
 import { useFeatureLinkLabel } from './useFeatureLinkLabel';
 import { useMarkRead } from './useMarkRead';
 
-function MessageHeader({ message }: { message: Message }): ReactElement {
+interface MessageCardProps {
+  message: Message;
+}
+
+function MessageHeader({ message }: MessageCardProps): ReactElement {
   const { t } = useTranslation();
   const { formatTimestamp } = useDateFormatter();
   const { isStacked } = useTextLayout();
@@ -46,7 +50,9 @@ function FeatureActionLabel({ featureId }: { featureId: FeatureId }): ReactEleme
 }
 
 /** A tap opens the linked screen. A linked message that is truncated has a second button. */
-export function MessageCard({ message }: { message: Message }): ReactElement {
+export const MessageCard: ComponentType<MessageCardProps> = memo(function MessageCard({
+  message,
+}: MessageCardProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const markRead = useMarkRead();
@@ -88,7 +94,7 @@ export function MessageCard({ message }: { message: Message }): ReactElement {
       )}
     </ListCard>
   );
-}
+});
 
 const styles = StyleSheet.create({
   card: { paddingHorizontal: 0, paddingVertical: 0 },
