@@ -1,4 +1,4 @@
-import { normalizeDigits } from '@bluewren/contract/text';
+import { foldText } from '@bluewren/contract/text';
 
 const MIN_MISSPELLING_LENGTH = 5;
 
@@ -14,11 +14,7 @@ const wordsByAbbreviation = new Map([
 
 /** Splits `text` into lower-case words and numbers, without accents or punctuation. */
 export function splitWords(text: string): string[] {
-  const plainText = normalizeDigits(text.replace(/['`´‘’ʼ]/g, ''))
-    .normalize('NFD')
-    .replace(/\p{Mark}/gu, '')
-    .toLowerCase();
-  return plainText.match(/\p{Letter}+|\d+/gu) ?? [];
+  return foldText(text).match(/\p{Letter}+|\d+/gu) ?? [];
 }
 
 /** The key that all ways of writing a name share: "Mt. Druitt" and "MOUNT DRUITT" are equal. */

@@ -1,3 +1,5 @@
+import { foldSearchText } from '../search/foldSearchText';
+
 export interface SearchableAnswer {
   question: string;
   /** Other words that people use for the problem. */
@@ -9,20 +11,10 @@ const QUESTION_WEIGHT = 3;
 const ANSWER_WEIGHT = 1;
 const MIN_SHARE_OF_BEST_SCORE = 0.3;
 
-// Latin accents, Arabic vowel marks and elongation, and apostrophes.
-const IGNORED_CHARACTERS = /[\u0300-\u036f]|[\u064b-\u065f]|[\u0640'’]/g;
 const WORD_PATTERN = /[a-z0-9]+|[\u0621-\u064a]+|[\u4e00-\u9fff]+/g;
 
-/** Splits `text` into words, folding the letters that people type interchangeably. */
 function splitWords(text: string): string[] {
-  const foldedText = text
-    .normalize('NFKD')
-    .toLowerCase()
-    .replace(IGNORED_CHARACTERS, '')
-    .replace(/đ/g, 'd')
-    .replace(/ة/g, 'ه')
-    .replace(/ى/g, 'ي');
-  return foldedText.match(WORD_PATTERN) ?? [];
+  return foldSearchText(text).match(WORD_PATTERN) ?? [];
 }
 
 /** The substrings to look for in text from `createIndexText`. */

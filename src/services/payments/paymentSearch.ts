@@ -3,24 +3,16 @@ import type { Payment } from '@bluewren/contract/payments';
 import { normalizeDigits } from '@bluewren/contract/text';
 import { reportViolation } from '@bluewren/contract/validation/validate';
 import Joi from 'joi';
+import { foldSearchText } from '../search/foldSearchText';
 
 type PaymentMatcher = (payment: Payment) => boolean;
 
 const MAX_SEARCH_LENGTH = 100;
 const LEADING_SIGN = /^(\$?)[-+\u2212\u2013]\s*/;
 const DECIMAL_PART = /[.\u066b]\d/;
-const DIACRITICS_AND_APOSTROPHES = /[\u0300-\u036f]|['\u2019]/g;
 
 function removeSign(text: string): string {
   return normalizeDigits(text).replace(LEADING_SIGN, '$1');
-}
-
-function foldText(text: string): string {
-  return normalizeDigits(text)
-    .toLowerCase()
-    .normalize('NFD')
-    .replace(DIACRITICS_AND_APOSTROPHES, '')
-    .replace(/đ/g, 'd');
 }
 
 /** Matches the amount of a row or of one of its lines. `612` matches any cents; `612.44` is exact. */
@@ -39,7 +31,7 @@ function createWordMatcher(word: string): PaymentMatcher {
   // Rows repeat a few distinct texts, and folding costs far more than a lookup.
   const resultsByText = new Map<string, boolean>();
   const hasWord = (text: string): boolean => {
-    const isMatch = resultsByText.get(text) ?? foldText(text).includes(word);
+    const isMatch = resultsByText.get(text) ?? foldSearchText(text).includes(word);
     resultsByText.set(text, isMatch);
     return isMatch;
   };
@@ -55,7 +47,7 @@ function createTermMatcher(term: string): PaymentMatcher {
 
 /** Matches rows that have every word or amount in `searchText`, in any order. */
 export function createSearchMatcher(searchText: string): PaymentMatcher {
-  const text = foldText(searchText);
+  const text = foldSearchText(searchText);
   // An amount such as `$ 1 200.50` spans several terms.
   const matchesWholeAmount = createAmountMatcher(text);
   const termMatchers = (text.match(/\S+/g) ?? []).map(createTermMatcher);
