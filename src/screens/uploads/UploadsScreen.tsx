@@ -1,7 +1,7 @@
 import type { Timestamp } from '@bluewren/contract/dates';
 import { isAcceptedReceipt, type Receipt } from '@bluewren/contract/submissions';
-import { useIsFocused, useNavigation } from '@react-navigation/native';
-import { useState, type ReactElement } from 'react';
+import { useFocusEffect, useNavigation } from '@react-navigation/native';
+import { useCallback, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { Button } from '../../components/Button';
@@ -37,8 +37,15 @@ function UploadList({ queue }: { queue: UploadQueue }): ReactElement {
   const record = useReceipts();
   const { uploads, transfer } = useStore(queue.store);
   const [removalId, setRemovalId] = useState<string | null>(null);
+  const [hasDraft, setHasDraft] = useState(false);
+
   // The draft can change only while another screen has the focus.
-  const hasDraft = useIsFocused() && readDraft(account, '/document-uploads') !== undefined;
+  useFocusEffect(
+    useCallback(
+      () => setHasDraft(readDraft(account, '/document-uploads') !== undefined),
+      [account],
+    ),
+  );
 
   function describeCard(
     summary: UploadSummary,
