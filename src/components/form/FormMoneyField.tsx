@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import type { FieldValues } from 'react-hook-form';
+import { useWatch, type FieldValues } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import { fontWeights, textVariants } from '../../theme/typography';
 import { AppText } from '../AppText';
@@ -14,6 +14,8 @@ export function FormMoneyField<Fields extends FieldValues, Value>({
   isWholeDollars = false,
   ...fieldProps
 }: FormMoneyFieldProps<Fields, Value>): ReactElement {
+  const { control, name } = fieldProps;
+  const hasDollarSign = useWatch({ control, name, compute: (text) => /[$＄]/.test(text) });
   return (
     <FormTextField
       {...fieldProps}
@@ -22,9 +24,11 @@ export function FormMoneyField<Fields extends FieldValues, Value>({
       autoCorrect={false}
       style={styles.input}
       leading={
-        <AppText aria-hidden variant="heading" weight="semibold">
-          $
-        </AppText>
+        !hasDollarSign && (
+          <AppText aria-hidden variant="heading" weight="semibold">
+            $
+          </AppText>
+        )
       }
     />
   );

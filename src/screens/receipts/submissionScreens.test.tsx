@@ -27,6 +27,16 @@ test('the advance repayment follows the typed amount', async () => {
   expect(screen.getByText('$30.80 a fortnight')).toBeOnTheScreen();
 });
 
+test('a money field hides its own dollar sign when the pasted amount has one', async () => {
+  await renderFeature('advance');
+  const amountField = await screen.findByLabelText('How much do you need?');
+  const dollarSign = screen.getByText('$', { includeHiddenElements: true });
+
+  await userEvent.paste(amountField, '$400');
+
+  expect(dollarSign).not.toBeOnTheScreen();
+});
+
 test('a receipt copies its reference number', async () => {
   const { crn, device } = await renderFeature('advance');
   await sendAdvance();
