@@ -3,8 +3,11 @@ import { useAccount } from '../hooks/useAccount';
 import { useIsOnline } from '../hooks/useIsOnline';
 import { debtsRecord } from '../services/debts/debtsRecord';
 import { detailsRecord } from '../services/details/detailsRecord';
+import { lettersRecord } from '../services/letters/lettersRecord';
+import { subscriptionRecord } from '../services/letters/subscription';
 import { prefetchRecord } from '../services/records/recordQueries';
 import type { Account } from '../services/session/account';
+import { statementsRecord } from '../services/statements/statementsRecord';
 import { advanceRecord } from '../screens/advance/advanceRecord';
 import { childCareRecord } from '../screens/childCare/childCareRecord';
 import { incomeEstimateRecord } from '../screens/incomeEstimate/incomeEstimateRecord';
@@ -17,6 +20,9 @@ const prefetchedRecords = [
   declarationsRecord,
   debtsRecord,
   detailsRecord,
+  subscriptionRecord,
+  lettersRecord,
+  statementsRecord,
 ];
 
 /** Sequential, so that it leaves most of a weak connection to the visible screen. */

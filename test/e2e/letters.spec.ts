@@ -52,6 +52,19 @@ test('an opened letter reads offline after a restart', async ({ page, phone }) =
   await openLetter(phone);
 });
 
+test('a letter list that was never opened shows offline', async ({ page, phone }) => {
+  const listFetched = page.waitForEvent('requestfinished', (request) =>
+    request.url().endsWith('/letters'),
+  );
+  await phone.signInNewFamily();
+  await listFetched;
+  await phone.setAirplaneMode(true);
+
+  await phone.getTab('Inbox').click();
+
+  await expect(phone.getText(SUBJECT)).toBeVisible();
+});
+
 test('a letter that was never opened waits for a connection, then opens', async ({
   page,
   phone,

@@ -1,5 +1,5 @@
 import type { Letter } from '@bluewren/contract/letters';
-import { useFocusEffect, useNavigation } from '@react-navigation/native';
+import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SearchField } from '../../components/fields/SearchField';
@@ -19,7 +19,6 @@ import { SubscriptionCard } from './SubscriptionCard';
 export function LetterListPage({ title, tabs }: { title: string; tabs: ReactNode }): ReactElement {
   const { t } = useTranslation();
   const { formatTimestamp } = useDateFormatter();
-  const navigation = useNavigation();
   const account = useAccount();
   const record = useRecord(lettersRecord);
   const subscription = useRecord(subscriptionRecord);
