@@ -36,7 +36,8 @@ body,
   flex-direction: column;
 }
 
-/* A phone detaches inactive tabs; a browser leaves them focusable behind the active one. */
-[style*='z-index: -1'] > [aria-hidden='true'] {
+/* A phone detaches inactive tabs and covered screens, and keeps their layout. */
+[style*='z-index: -1'] > [aria-hidden='true'],
+[aria-hidden='true'][style*='visibility: hidden'] {
   content-visibility: hidden;
 }

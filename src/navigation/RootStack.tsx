@@ -2,6 +2,7 @@ import { createStackNavigator } from '@react-navigation/stack';
 import type { ComponentType, ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
+import { screensEnabled } from 'react-native-screens';
 import type { RootParamList, RouteName, ScreenLoaders } from './types';
 
 interface RootStackProps {
@@ -16,6 +17,8 @@ export function RootStack({ screens, initialRouteName }: RootStackProps): ReactE
   return (
     <Stack.Navigator
       initialRouteName={initialRouteName}
+      // Without native screens, a detached screen collapses, and its list then mounts every row.
+      detachInactiveScreens={screensEnabled()}
       screenOptions={{
         headerShown: false,
         cardStyle: styles.card,
