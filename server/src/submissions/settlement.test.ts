@@ -26,9 +26,13 @@ async function listReceipts({ api }: TestCustomer) {
   return (await api.get('/receipts')).body.items;
 }
 
-async function readRowState({ customerId }: TestCustomer) {
+function readRow({ customerId }: TestCustomer) {
   const query = database.selectFrom('submissions').where('customer_id', '=', customerId);
-  return (await query.select('state').executeTakeFirst())?.state;
+  return query.selectAll().executeTakeFirst();
+}
+
+async function readRowState(customer: TestCustomer) {
+  return (await readRow(customer))?.state;
 }
 
 async function registerWithFault(mode: FaultMode) {
@@ -130,6 +134,17 @@ test('the agency ignores a delayed request whose key was settled in the meantime
 
 test('reading the receipts does not void a request that is in flight', async () => {
   const { customer, pendingResponse } = await startDelayedClaim();
+
+  expect(await listReceipts(customer)).toMatchObject([{ status: 'checking' }]);
+  expect((await pendingResponse).status).toBe(200);
+});
+
+test('a request in flight renews its lease', async () => {
+  const { customer, pendingResponse } = await startDelayedClaim();
+  const initialRow = await readRow(customer);
+  backend.setClockOffset(11_000);
+
+  await expect.poll(() => readRow(customer), { timeout: 5000 }).not.toEqual(initialRow);
 
   expect(await listReceipts(customer)).toMatchObject([{ status: 'checking' }]);
   expect((await pendingResponse).status).toBe(200);
