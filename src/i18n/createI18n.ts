@@ -24,6 +24,8 @@ export function createI18n(languageCode: LanguageCode): I18n {
     fallbackLng: 'en',
     resources,
     initAsync: false,
+    // There is one namespace, so no key needs to be searched for a namespace prefix.
+    nsSeparator: false,
     interpolation: { escape: isolateValue },
   });
   return i18n;

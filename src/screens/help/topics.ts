@@ -51,11 +51,14 @@ export function listTopics(t: TFunction): Topic[] {
     id,
     question: t(`help.topics.${id}.question`),
     answer: t(`help.topics.${id}.answer`),
-    // The agency writes in English, so its terms are searchable in every language.
-    keywords: [
-      t(`help.topics.${id}.keywords`),
-      t(`help.topics.${id}.keywords`, { lng: 'en' }),
-      t(`help.topics.${id}.question`, { lng: 'en' }),
-    ].join(' '),
+    // A getter, because only a search reads it.
+    get keywords(): string {
+      // The agency writes in English, so its terms are searchable in every language.
+      return [
+        t(`help.topics.${id}.keywords`),
+        t(`help.topics.${id}.keywords`, { lng: 'en' }),
+        t(`help.topics.${id}.question`, { lng: 'en' }),
+      ].join(' ');
+    },
   }));
 }
