@@ -126,3 +126,13 @@ test('turning on online letters lasts across a restart', async ({ page, phone })
 
   await expect(subscriptionSwitch).toBeChecked();
 });
+
+test('a list mounts no more rows while another screen covers it', async ({ page, phone }) => {
+  await phone.signInNewFamily('typical', { records: { letters: createUnreadLetters(60) } });
+  await phone.getTab('Inbox').click();
+
+  await openLetter(phone, 'Letter 1');
+
+  await expect(page.getByLabel('Unread, Letter 2,')).toBeAttached();
+  await expect(page.getByLabel('Unread, Letter 10,')).not.toBeAttached();
+});
