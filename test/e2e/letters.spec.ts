@@ -127,12 +127,14 @@ test('turning on online letters lasts across a restart', async ({ page, phone })
   await expect(subscriptionSwitch).toBeChecked();
 });
 
-test('a list mounts no more rows while another screen covers it', async ({ page, phone }) => {
-  await phone.signInNewFamily('typical', { records: { letters: createUnreadLetters(60) } });
+// FlashList mounts every row once it measures their height as 0.
+test('a row keeps its height while another screen covers its list', async ({ page, phone }) => {
+  await phone.signInNewFamily('typical', { records: { letters: createUnreadLetters(2) } });
   await phone.getTab('Inbox').click();
+  const row = page.getByLabel('Unread, Letter 2,');
+  const initialHeight = await row.evaluate((element) => element.clientHeight);
 
   await openLetter(phone, 'Letter 1');
 
-  await expect(page.getByLabel('Unread, Letter 2,')).toBeAttached();
-  await expect(page.getByLabel('Unread, Letter 10,')).not.toBeAttached();
+  await expect(row).toHaveJSProperty('clientHeight', initialHeight);
 });
