@@ -37,15 +37,14 @@ function UploadList({ queue }: { queue: UploadQueue }): ReactElement {
   const record = useReceipts();
   const { uploads, transfer } = useStore(queue.store);
   const [removalId, setRemovalId] = useState<string | null>(null);
-  const [hasDraft, setHasDraft] = useState(false);
+  const readHasDraft = useCallback(
+    () => readDraft(account, '/document-uploads') !== undefined,
+    [account],
+  );
+  const [hasDraft, setHasDraft] = useState(readHasDraft);
 
   // The draft can change only while another screen has the focus.
-  useFocusEffect(
-    useCallback(
-      () => setHasDraft(readDraft(account, '/document-uploads') !== undefined),
-      [account],
-    ),
-  );
+  useFocusEffect(useCallback(() => setHasDraft(readHasDraft()), [readHasDraft]));
 
   function describeCard(
     summary: UploadSummary,
