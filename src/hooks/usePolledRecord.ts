@@ -19,9 +19,11 @@ export function usePolledRecord<Data>(
   // Unlike `useIsFocused`, this does not render the screen again while the next one opens.
   useFocusEffect(
     useCallback(() => {
+      if (!shouldPoll) {
+        return undefined;
+      }
       const observer = new QueryObserver(account.queryClient, {
         ...createRecordQuery(account, definition),
-        enabled: shouldPoll,
         staleTime: 0,
         refetchInterval: intervalMs,
       });
