@@ -52,7 +52,11 @@ export function LetterListPage({ title, tabs }: { title: string; tabs: ReactNode
       items={searchLetters(letters, query, formatIssueDate)}
       getItemKey={(letter) => letter.id}
       renderItem={(letter) => (
-        <LetterRow letter={letter} isDownloaded={cachedFileKeys?.has(letter.fileKey) ?? false} />
+        <LetterRow
+          letter={letter}
+          dateText={formatIssueDate(letter)}
+          isDownloaded={cachedFileKeys?.has(letter.fileKey) ?? false}
+        />
       )}
       emptyState={
         <EmptyState

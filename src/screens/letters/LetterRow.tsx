@@ -8,22 +8,22 @@ import { Icon } from '../../components/Icon';
 import { IconCircle } from '../../components/IconCircle';
 import { ListCard } from '../../components/ListCard';
 import { Pill } from '../../components/Pill';
-import { useDateFormatter } from '../../hooks/useDateFormatter';
 import { useTextLayout } from '../../hooks/useTextLayout';
 
 interface LetterRowProps {
   letter: Letter;
+  dateText: string;
   isDownloaded: boolean;
 }
 
 export const LetterRow: ComponentType<LetterRowProps> = memo(function LetterRow({
   letter,
+  dateText,
   isDownloaded,
 }: LetterRowProps): ReactElement {
   const { t } = useTranslation();
   const { isStacked } = useTextLayout();
   const navigation = useNavigation();
-  const dateText = useDateFormatter().formatTimestamp(letter.issuedAt, 'long');
   const isUnread = !letter.read;
   const labelParts = [
     isUnread && t('letters.unread'),
