@@ -138,3 +138,24 @@ test('a row keeps its height while another screen covers its list', async ({ pag
 
   await expect(row).toHaveJSProperty('clientHeight', initialHeight);
 });
+
+test('lists each letter once, in order, past the initial rows', async ({ page, phone }) => {
+  await page.setViewportSize({ width: 390, height: 1400 });
+  await phone.signInNewFamily('typical', { records: { letters: createUnreadLetters(8) } });
+
+  await phone.getTab('Inbox').click();
+
+  await expect(page.getByText(/^Letter \d$/)).toHaveText(
+    [1, 2, 3, 4, 5, 6, 7, 8].map((letterNumber) => `Letter ${letterNumber}`),
+  );
+});
+
+test('switching to Messages keeps the focus on its tab', async ({ phone }) => {
+  await phone.signInNewFamily();
+  await phone.getTab('Inbox').click();
+
+  await phone.getTab('Messages').click();
+  await phone.getButton('Mark all as read').waitFor();
+
+  await expect(phone.getTab('Messages')).toBeFocused();
+});

@@ -49,6 +49,7 @@ export function ChildCareScreen(): ReactElement {
       record={record}
       items={record.data ? listRows(record.data) : []}
       skippedCount={record.data?.skippedCount}
+      initialRowCount={4}
       getItemKey={({ type, id }) => `${type}/${id}`}
       getItemType={({ type }) => type}
       renderItem={renderRow}

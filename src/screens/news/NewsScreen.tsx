@@ -18,6 +18,7 @@ export function NewsScreen({ navigation }: ScreenProps<'News'>): ReactElement {
       record={record}
       items={articles}
       skippedCount={record.data?.skippedCount}
+      initialRowCount={6}
       getItemKey={(article) => article.id}
       renderItem={(article) => {
         const ItemCard = article === articles[0] ? LatestArticleCard : ArticleCard;

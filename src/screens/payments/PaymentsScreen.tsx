@@ -98,6 +98,7 @@ export function PaymentsScreen({ navigation, route }: TabScreenProps<'Payments'>
       listRef={listRef}
       items={rows}
       onEndReached={appendRows}
+      initialRowCount={7}
       getItemKey={getRowKey}
       getItemType={getRowType}
       renderItem={(row) =>

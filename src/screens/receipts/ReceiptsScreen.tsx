@@ -39,6 +39,7 @@ export function ReceiptsScreen(): ReactElement {
       subtitle={t('receipts.subtitle')}
       record={record}
       items={receipts ?? []}
+      initialRowCount={6}
       getItemKey={(receipt) => receipt.id}
       renderItem={(receipt) => <ReceiptCard receipt={receipt} />}
       emptyState={

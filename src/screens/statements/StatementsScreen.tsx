@@ -69,6 +69,7 @@ export function StatementsScreen({ navigation }: ScreenProps<'Statements'>): Rea
         </>
       }
       items={requests}
+      initialRowCount={3}
       getItemKey={(request) => request.id}
       renderItem={renderRequest}
       emptyState={

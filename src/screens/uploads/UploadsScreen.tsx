@@ -83,6 +83,7 @@ function UploadList({ queue }: { queue: UploadQueue }): ReactElement {
         record={record}
         toolbar={hasDraft && <Notice tone="warning" message={t('uploads.unsentDraft')} />}
         items={listRows(uploads, record.data?.items ?? [])}
+        initialRowCount={5}
         getItemKey={(row) => row.id}
         renderItem={renderRow}
         emptyState={

@@ -37,6 +37,7 @@ export function VaultScreen({ navigation }: ScreenProps<'Vault'>): ReactElement 
           )
         }
         items={items}
+        initialRowCount={6}
         getItemKey={(item) => item.id}
         renderItem={(item) => (
           <VaultItemRow

@@ -1,9 +1,9 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { Message } from '@bluewren/contract/messages';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Chip } from '../../components/Chip';
 import { useToast } from '../../components/overlays/ToastProvider';
-import { ListPage } from '../../components/page/ListPage';
+import type { ListPageProps } from '../../components/page/ListPage';
 import { EmptyState } from '../../components/states/EmptyState';
 import { useRecord } from '../../hooks/useRecord';
 import { messagesRecord } from '../../services/messages/messagesRecord';
@@ -11,7 +11,8 @@ import { listUnreadIds } from '../../services/records/InboxRecord';
 import { MessageCard } from './MessageCard';
 import { useMarkRead } from './useMarkRead';
 
-export function MessageListPage({ title, tabs }: { title: string; tabs: ReactNode }): ReactElement {
+/** The content of the Inbox's Messages section. */
+export function useMessageList(): ListPageProps<Message> {
   const { t } = useTranslation();
   const showToast = useToast();
   const markRead = useMarkRead();
@@ -24,33 +25,26 @@ export function MessageListPage({ title, tabs }: { title: string; tabs: ReactNod
     showToast(t('messages.allMarkedRead'));
   }
 
-  return (
-    <ListPage
-      title={title}
-      toolbar={
-        <>
-          {tabs}
-          {unreadIds.length > 0 && (
-            <View style={styles.markAllRow}>
-              <Chip icon="check" label={t('messages.markAllRead')} onPress={markAllRead} />
-            </View>
-          )}
-        </>
-      }
-      record={record}
-      items={messages}
-      skippedCount={record.data?.skippedCount}
-      getItemKey={(message) => message.id}
-      renderItem={(message) => <MessageCard message={message} />}
-      emptyState={
-        <EmptyState
-          icon="message-circle"
-          title={t('messages.empty.title')}
-          message={t('messages.empty.message')}
-        />
-      }
-    />
-  );
+  return {
+    record,
+    skippedCount: record.data?.skippedCount,
+    toolbar: unreadIds.length > 0 && (
+      <View style={styles.markAllRow}>
+        <Chip icon="check" label={t('messages.markAllRead')} onPress={markAllRead} />
+      </View>
+    ),
+    items: messages,
+    initialRowCount: 3,
+    getItemKey: (message) => message.id,
+    renderItem: (message) => <MessageCard message={message} />,
+    emptyState: (
+      <EmptyState
+        icon="message-circle"
+        title={t('messages.empty.title')}
+        message={t('messages.empty.message')}
+      />
+    ),
+  };
 }
 
 const styles = StyleSheet.create({ markAllRow: { alignItems: 'flex-end', marginVertical: -6 } });
