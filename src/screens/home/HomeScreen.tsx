@@ -6,6 +6,7 @@ import { InitialsAvatar } from '../../components/InitialsAvatar';
 import { Page } from '../../components/page/Page';
 import { RecordPlaceholder } from '../../components/states/RecordPlaceholder';
 import { Touchable } from '../../components/Touchable';
+import { useIsFirstFrame } from '../../hooks/useIsFirstFrame';
 import { useRecord } from '../../hooks/useRecord';
 import { homeRecord } from '../../services/records/homeRecord';
 import { NotificationOfferCard } from '../messages/NotificationOfferCard';
@@ -17,12 +18,16 @@ import { FeatureGrid } from './FeatureGrid';
 import { featureGroups } from './featureGroups';
 import { Greeting } from './Greeting';
 
+/** The later grids start below a phone's screen. */
+const INITIAL_GRID_COUNT = 2;
+
 const featureGrids = featureGroups.map((group) => <FeatureGrid key={group.id} group={group} />);
 
 export function HomeScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const record = useRecord(homeRecord);
+  const isFirstFrame = useIsFirstFrame();
   const home = record.data;
   return (
     <Page
@@ -50,7 +55,7 @@ export function HomeScreen(): ReactElement {
       ) : (
         <RecordPlaceholder record={record} cardCount={1} />
       )}
-      {featureGrids}
+      {isFirstFrame ? featureGrids.slice(0, INITIAL_GRID_COUNT) : featureGrids}
       <PaymentsPreloader />
     </Page>
   );
