@@ -1,4 +1,4 @@
-import { useDeferredValue, type ReactElement } from 'react';
+import { useDeferredValue, useState, type ReactElement } from 'react';
 import { BackHandler, StyleSheet, View } from 'react-native';
 import { useHardwareBack } from '../hooks/useHardwareBack';
 import { PinConfirmationProvider } from '../screens/security/PinConfirmationProvider';
@@ -16,7 +16,12 @@ interface LockableAccountProps {
  * reader or keyboard reaches them. At launch they render after the keypad, while the PIN is typed.
  */
 export function LockableAccount({ account, isLocked }: LockableAccountProps): ReactElement {
-  const isNavigatorMounted = useDeferredValue(true, false) || !isLocked;
+  // The deferred render can still be pending at the next lock, which must not unmount the screens.
+  const [hasUnlocked, setHasUnlocked] = useState(false);
+  if (!isLocked && !hasUnlocked) {
+    setHasUnlocked(true);
+  }
+  const isNavigatorMounted = useDeferredValue(true, false) || hasUnlocked;
   // The latest subscriber handles a back press first, so this must subscribe after the navigator.
   useHardwareBack(isLocked && isNavigatorMounted, () => BackHandler.exitApp());
   return (
