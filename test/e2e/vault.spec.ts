@@ -92,6 +92,36 @@ test('a document whose upload is cut off is kept for another try', async ({ page
   await expect(phone.getText(PDF_NAME)).toBeVisible();
 });
 
+test('an unsaved document keeps its name through a restart', async ({ page, phone }) => {
+  await openAddScreen(phone);
+  await pickFile(phone, 'Take a photo', 'page.jpg', await createPagePhoto());
+  await phone.getField('Name').fill('Lease');
+  await page.route('**/api/files', (route) => route.abort(), { times: 1 });
+  await phone.pressButton('Save to vault');
+  await phone.getButton('Try again').waitFor();
+
+  await phone.restartAndUnlock();
+  await phone.pressButton('Secure vault');
+  await phone.getText('You have a document that is not saved yet.').waitFor();
+  await checkScreen(page, 'vault-unsaved-draft');
+  await phone.pressButton('Finish saving it');
+  await phone.pressButton('Save to vault');
+
+  await expect(phone.getButton(/^Lease/)).toBeVisible();
+  await expect(phone.getButton('Add a document')).toBeVisible();
+});
+
+test('leaving without saving discards the document', async ({ phone }) => {
+  await openAddScreen(phone);
+  await pickFile(phone, 'Choose a PDF', PDF_NAME, await createPdf());
+
+  await phone.pressButton('Back');
+  await phone.pressButton('Leave');
+  await phone.pressButton('Add a document');
+
+  await expect(phone.getButton('Choose a PDF')).toBeVisible();
+});
+
 test('the vault returns after signing out and in, and then reads offline', async ({
   page,
   phone,

@@ -1,15 +1,16 @@
 import type { Timestamp } from '@bluewren/contract/dates';
 import { isAcceptedReceipt, type Receipt } from '@bluewren/contract/submissions';
-import { useFocusEffect, useNavigation } from '@react-navigation/native';
-import { useCallback, useState, type ReactElement } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { Button } from '../../components/Button';
 import { Notice } from '../../components/Notice';
 import { ListPage } from '../../components/page/ListPage';
 import { EmptyState } from '../../components/states/EmptyState';
-import { useAccount } from '../../hooks/useAccount';
 import { useDateFormatter } from '../../hooks/useDateFormatter';
+import { useValueOnFocus } from '../../hooks/useValueOnFocus';
+import type { Account } from '../../services/session/account';
 import { readDraft } from '../../services/uploads/drafts';
 import type { QueuedUpload } from '../../services/uploads/queuedUpload';
 import type { UploadQueue } from '../../services/uploads/UploadQueue';
@@ -29,22 +30,18 @@ function listRows(uploads: QueuedUpload[], receipts: Receipt[]): (QueuedUpload |
   return [...[...uploads].reverse(), ...uploadReceipts];
 }
 
+function hasUploadDraft(account: Account): boolean {
+  return readDraft(account, '/document-uploads') !== undefined;
+}
+
 function UploadList({ queue }: { queue: UploadQueue }): ReactElement {
   const { t } = useTranslation();
   const { formatTimestamp } = useDateFormatter();
   const navigation = useNavigation();
-  const account = useAccount();
   const record = useReceipts();
   const { uploads, transfer } = useStore(queue.store);
   const [removalId, setRemovalId] = useState<string | null>(null);
-  const readHasDraft = useCallback(
-    () => readDraft(account, '/document-uploads') !== undefined,
-    [account],
-  );
-  const [hasDraft, setHasDraft] = useState(readHasDraft);
-
-  // The draft can change only while another screen has the focus.
-  useFocusEffect(useCallback(() => setHasDraft(readHasDraft()), [readHasDraft]));
+  const hasDraft = useValueOnFocus(hasUploadDraft);
 
   function describeCard(
     summary: UploadSummary,

@@ -33,7 +33,7 @@ export function DraftPage({ draft, onReplace }: DraftPageProps): ReactElement {
   const photoTitle = t('vault.add.photoTitle', { date: formatDate(useToday()) });
   const form = useValidatedForm({
     schema: vaultTitleSchema,
-    defaultValues: { title: draft.file.name ?? photoTitle },
+    defaultValues: { title: draft.fields.title ?? photoTitle },
   });
   const [progress, setProgress] = useState(0);
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
@@ -79,7 +79,10 @@ export function DraftPage({ draft, onReplace }: DraftPageProps): ReactElement {
         icon="rotate-ccw"
         label={t('vault.add.replace')}
         isDisabled={save.isPending}
-        onPress={onReplace}
+        onPress={() => {
+          void draft.discardDraft();
+          onReplace();
+        }}
       />
       {blockedAction && (
         <ConfirmDialog
@@ -88,6 +91,7 @@ export function DraftPage({ draft, onReplace }: DraftPageProps): ReactElement {
           confirmLabel={t('vault.add.leave.confirm')}
           tone="danger"
           onConfirm={() => {
+            void draft.discardDraft();
             setBlockedAction(null);
             navigation.dispatch(blockedAction);
           }}

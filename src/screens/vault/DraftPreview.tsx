@@ -11,7 +11,7 @@ import type { VaultDraft } from '../../services/vault/VaultDraft';
 import { usePalette } from '../../theme/theme';
 
 export function DraftPreview({ draft }: { draft: VaultDraft }): ReactElement {
-  const { path, mime, sizeBytes } = draft.file;
+  const { path, mime, sizeBytes } = draft.fields;
   const { t } = useTranslation();
   const navigation = useNavigation();
   const backgroundColor = usePalette().neutralTint;

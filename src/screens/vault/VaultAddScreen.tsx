@@ -1,5 +1,5 @@
 import { MAX_FILE_BYTES } from '@bluewren/contract/files';
-import { useEffect, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AppText } from '../../components/AppText';
 import { SourceChooser } from '../../components/capture/SourceChooser';
@@ -17,9 +17,7 @@ export function VaultAddScreen(): ReactElement {
   const { t } = useTranslation();
   const services = useServices();
   const account = useAccount();
-  const [draft, setDraft] = useState<VaultDraft | null>(null);
-
-  useEffect(() => () => void draft?.discardFile(), [draft]);
+  const [draft, setDraft] = useState(() => VaultDraft.restoreDraft(services, account));
 
   async function openDraft(document: CapturedDocument): Promise<void> {
     setDraft(await VaultDraft.createDraft(services, account, document));

@@ -18,7 +18,7 @@ export function VaultEffects(): null {
   const isOnline = useIsOnline();
   const items = useRecord(vaultRecord).data?.items;
 
-  // Deletes the partial downloads and drafts that a killed process left.
+  // Deletes the partial downloads that a killed process left.
   useEffect(() => {
     void services.device.files.deletePath(STAGING_DIRECTORY);
   }, [services]);

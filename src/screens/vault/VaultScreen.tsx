@@ -2,11 +2,14 @@ import type { VaultItem } from '@bluewren/contract/vault';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ConnectedButton } from '../../components/form/ConnectedButton';
+import { Notice } from '../../components/Notice';
 import { ListPage } from '../../components/page/ListPage';
 import { EmptyState } from '../../components/states/EmptyState';
 import { useCachedFileKeys } from '../../hooks/useCachedFileKeys';
 import { useRecord } from '../../hooks/useRecord';
+import { useValueOnFocus } from '../../hooks/useValueOnFocus';
 import type { ScreenProps } from '../../navigation/types';
+import { hasVaultDraft } from '../../services/vault/VaultDraft';
 import { vaultRecord } from '../../services/vault/vaultRecord';
 import { ItemActions } from './ItemActions';
 import { StorageCard } from './StorageCard';
@@ -16,6 +19,7 @@ export function VaultScreen({ navigation }: ScreenProps<'Vault'>): ReactElement 
   const { t } = useTranslation();
   const record = useRecord(vaultRecord);
   const cachedFileKeys = useCachedFileKeys();
+  const hasDraft = useValueOnFocus(hasVaultDraft);
   const [selectedItem, setSelectedItem] = useState<VaultItem | null>(null);
   const items = record.data?.items ?? [];
   const needsDownload = ({ fileKey }: VaultItem): boolean => cachedFileKeys?.has(fileKey) === false;
@@ -32,9 +36,12 @@ export function VaultScreen({ navigation }: ScreenProps<'Vault'>): ReactElement 
         subtitle={t('vault.subtitle')}
         record={record}
         toolbar={
-          items.length > 0 && (
-            <StorageCard items={items} remoteItems={items.filter(needsDownload)} />
-          )
+          <>
+            {hasDraft && <Notice tone="warning" message={t('vault.unsavedDraft')} />}
+            {items.length > 0 && (
+              <StorageCard items={items} remoteItems={items.filter(needsDownload)} />
+            )}
+          </>
         }
         items={items}
         initialRowCount={6}
@@ -56,8 +63,8 @@ export function VaultScreen({ navigation }: ScreenProps<'Vault'>): ReactElement 
         }
         footer={
           <ConnectedButton
-            icon="plus"
-            label={t('vault.add.title')}
+            icon={hasDraft ? 'edit-2' : 'plus'}
+            label={hasDraft ? t('vault.continueDraft') : t('vault.add.title')}
             onPress={() => navigation.navigate('VaultAdd')}
           />
         }

@@ -3,6 +3,9 @@ import { FILE_EXTENSIONS, type StoredFile } from '@bluewren/contract/files';
 /** Pages that wait to be sent. They can outlive a sign-out, so the upload queue deletes them. */
 export const UPLOADS_DIRECTORY = 'uploads';
 
+/** A document that has not been saved to the vault yet. */
+export const VAULT_DRAFT_DIRECTORY = 'vaultDraft';
+
 /** Complete copies of the server's files. */
 export const CACHE_DIRECTORY = 'cache';
 

@@ -1,14 +1,13 @@
 import { inspectDocument } from '@bluewren/contract/documentInspection';
-import { DocumentError } from '@bluewren/contract/documentPages';
 import { documentTitleSchema, type SentDocument } from '@bluewren/contract/documents';
 import { FILE_EXTENSIONS, type FileMime } from '@bluewren/contract/files';
 import { validateInput } from '@bluewren/contract/validation/validate';
 import type { Device } from '../../device/device';
 import type { FileSystem } from '../../device/file';
-import { ApiError } from '../api/ApiError';
 import type { CapturedDocument } from '../capture/captureDocuments';
 import { addCachedFile } from '../files/fileCache';
 import { UPLOADS_DIRECTORY } from '../files/paths';
+import { writeAccountFile } from '../files/writeAccountFile';
 import type { Account } from '../session/account';
 
 /** A photo or PDF in the phone's private directory that has not been submitted yet. */
@@ -33,14 +32,7 @@ export async function saveLocalDocument(
 ): Promise<LocalDocument> {
   const pageCount = await inspectDocument(bytes, precedingPageCount);
   const path = `${UPLOADS_DIRECTORY}/${crypto.createUuid()}.${FILE_EXTENSIONS[mime]}`;
-  await files.writeBytes(path, bytes).catch(() => {
-    throw new DocumentError('pages.notSaved');
-  });
-  // A sign-out may have wiped the directory before the write finished.
-  if (account.closeSignal.aborted) {
-    await files.deletePath(path);
-    throw new ApiError('aborted');
-  }
+  await writeAccountFile(files, account, path, bytes);
   const title = validateInput(documentTitleSchema, name).isValid ? name : null;
   return { path, mime, title, pageCount, sizeBytes: bytes.length };
 }

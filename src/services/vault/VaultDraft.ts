@@ -8,30 +8,38 @@ import {
 } from '@bluewren/contract/vault';
 import { hasErrorKind } from '../api/ApiError';
 import type { CapturedDocument } from '../capture/captureDocuments';
-import { STAGING_DIRECTORY } from '../files/paths';
+import { VAULT_DRAFT_DIRECTORY } from '../files/paths';
 import type { FileServices } from '../files/transfer';
 import { uploadFile } from '../files/uploadFile';
+import { writeAccountFile } from '../files/writeAccountFile';
 import type { Account } from '../session/account';
 import { addVaultItem } from './vaultChanges';
 import { vaultRecord } from './vaultRecord';
 
-interface DraftFile {
+interface DraftFields {
   path: string;
   mime: FileMime;
   sizeBytes: number;
-  name: string | null;
+  /** The picked file's name, then the title of the latest save. */
+  title: string | null;
+  /** Set once the file is on the server, so that a repeated save does not upload it again. */
+  fileKey: string | null;
 }
 
-/** A captured document that is not in the vault yet. A failed save can be repeated. */
+const STORAGE_KEY = 'vaultDraft';
+
+export function hasVaultDraft(account: Account): boolean {
+  return account.store.readValue(STORAGE_KEY) !== undefined;
+}
+
+/** The one captured document that is not in the vault yet. It is kept until saved or discarded. */
 export class VaultDraft {
   private readonly discardController = new AbortController();
-  /** Set once the file is on the server, so that a repeated save does not upload it again. */
-  private fileKey: string | null = null;
 
   private constructor(
     private readonly services: FileServices,
     private readonly account: Account,
-    readonly file: DraftFile,
+    readonly fields: DraftFields,
   ) {}
 
   /** Throws a `DocumentError`, before any data is used, when the document does not fit the vault. */
@@ -45,30 +53,55 @@ export class VaultDraft {
       throw new DocumentError('vault.full', { limit: MAX_VAULT_MEGABYTES });
     }
     const { files, crypto } = services.device;
-    const path = `${STAGING_DIRECTORY}/${crypto.createUuid()}.${FILE_EXTENSIONS[mime]}`;
-    await files.writeBytes(path, bytes);
-    return new VaultDraft(services, account, { path, mime, name, sizeBytes: bytes.length });
+    const path = `${VAULT_DRAFT_DIRECTORY}/${crypto.createUuid()}.${FILE_EXTENSIONS[mime]}`;
+    await writeAccountFile(files, account, path, bytes);
+    const fields = { path, mime, sizeBytes: bytes.length, title: name, fileKey: null };
+    account.store.writeValue(STORAGE_KEY, fields);
+    return new VaultDraft(services, account, fields);
+  }
+
+  static restoreDraft(services: FileServices, account: Account): VaultDraft | null {
+    const fields = account.store.readValue<DraftFields>(STORAGE_KEY);
+    return fields ? new VaultDraft(services, account, fields) : null;
   }
 
   async saveItem(title: string, onProgress?: (fraction: number) => void): Promise<VaultItem> {
-    const { services, account, file } = this;
+    const { services, account, fields } = this;
     const options = { onProgress, signal: this.discardController.signal };
-    this.fileKey ??= (await uploadFile(services, account, file.path, options)).fileKey;
-    const newItem = { fileKey: this.fileKey, title };
+    this.updateFields({ title });
+    const fileKey =
+      fields.fileKey ?? (await uploadFile(services, account, fields.path, options)).fileKey;
+    this.updateFields({ fileKey });
     try {
-      return await addVaultItem(services.device, account, newItem, file.path);
+      const item = await addVaultItem(services.device, account, { fileKey, title }, fields.path);
+      await this.discardDraft();
+      return item;
     } catch (error) {
       // The server has cleared the unattached file, so the next save must upload it again.
       if (hasErrorKind(error, 'notFound')) {
-        this.fileKey = null;
+        this.updateFields({ fileKey: null });
       }
       throw error;
     }
   }
 
-  /** Stops any upload and deletes the local file. */
-  discardFile(): Promise<void> {
-    this.discardController.abort();
-    return this.services.device.files.deletePath(this.file.path);
+  /** Stops any upload and deletes the draft from the phone. */
+  async discardDraft(): Promise<void> {
+    if (!this.isDiscarded()) {
+      this.discardController.abort();
+      this.account.store.removeValue(STORAGE_KEY);
+      await this.services.device.files.deletePath(this.fields.path);
+    }
+  }
+
+  /** A save can outlast a discard, and must then leave the next draft's stored fields alone. */
+  private isDiscarded(): boolean {
+    return this.discardController.signal.aborted;
+  }
+
+  private updateFields(changes: Partial<DraftFields>): void {
+    if (!this.isDiscarded()) {
+      this.account.store.writeValue(STORAGE_KEY, Object.assign(this.fields, changes));
+    }
   }
 }

@@ -27,6 +27,7 @@ async function signIn() {
   return {
     ...phone,
     createDraft: () => VaultDraft.createDraft(phone.services, phone.account, DOCUMENT),
+    restoreDraft: () => VaultDraft.restoreDraft(phone.services, phone.account),
     listSavedItems: () => vaultRecord.readSaved(phone.account)?.data.items,
     listPaths: () => [...phone.device.files.contents.keys()],
   };
@@ -65,6 +66,59 @@ test('a repeated save does not upload the file again', async () => {
   await draft.saveItem('Lease');
 
   expect(upload).toHaveBeenCalledOnce();
+});
+
+test('a restored draft whose earlier response was lost adds no second item', async () => {
+  const { account, createDraft, restoreDraft } = await signIn();
+  const sendRequest = account.api.sendRequest.bind(account.api);
+  vi.spyOn(account.api, 'sendRequest').mockImplementationOnce(async (request) => {
+    await sendRequest(request);
+    throw new ApiError('timeout');
+  });
+  await expect((await createDraft()).saveItem('Lease')).rejects.toMatchObject({ kind: 'timeout' });
+
+  const item = await restoreDraft()?.saveItem('Lease');
+
+  expect((await sendRequest({ path: '/vault' })).body).toMatchObject({ items: [item] });
+});
+
+test('a saved document leaves no draft', async () => {
+  const { restoreDraft } = await signInWithItem();
+
+  expect(restoreDraft()).toBeNull();
+});
+
+test('a discarded draft leaves nothing on the phone', async () => {
+  const { createDraft, restoreDraft, listPaths } = await signIn();
+
+  await (await createDraft()).discardDraft();
+
+  expect(restoreDraft()).toBeNull();
+  expect(listPaths()).toEqual([]);
+});
+
+test('a save that finishes after its draft was discarded keeps the next draft', async () => {
+  const { account, createDraft, restoreDraft } = await signIn();
+  const firstDraft = await createDraft();
+  const sendRequest = account.api.sendRequest.bind(account.api);
+  vi.spyOn(account.api, 'sendRequest').mockImplementationOnce(async (request) => {
+    await firstDraft.discardDraft();
+    await createDraft();
+    return sendRequest(request);
+  });
+
+  await firstDraft.saveItem('Lease');
+
+  expect(restoreDraft()?.fields).toMatchObject({ title: 'Lease.pdf', fileKey: null });
+});
+
+test('a sign-out deletes the draft’s file', async () => {
+  const { services, createDraft, listPaths } = await signIn();
+  await createDraft();
+
+  await services.session.signOut('requested');
+
+  expect(listPaths()).toEqual([]);
 });
 
 test('refuses a document that does not fit the vault before uploading it', async () => {
