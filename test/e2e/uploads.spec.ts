@@ -2,6 +2,7 @@ import { createPagePhoto, createPdf } from '../support/documentFixtures';
 import { listAgencySubmissions, postSubmission } from '../support/submissions';
 import { checkScreen } from './support/checkScreen';
 import { chooseFiles } from './support/chooseFiles';
+import { corruptKeychainEntry } from './support/corruptKeychainEntry';
 import { expect, test } from './support/fixtures';
 import type { PhoneDriver } from './support/PhoneDriver';
 
@@ -170,4 +171,19 @@ test('Home shows an upload that failed', async ({ page, phone, backend }) => {
   await expect(phone.getText('An upload did not go through')).toBeVisible();
   await phone.getText('Next payment').scrollIntoViewIfNeeded();
   await checkScreen(page, 'home-failed-upload');
+});
+
+test('an upload queue whose key is unreadable can be reset', async ({ page, phone }) => {
+  await phone.signInNewFamily('empty');
+  await corruptKeychainEntry(page, 'au.bluewren.app.uploadQueueKey');
+  await phone.restartAndUnlock();
+  await phone.pressButton('Upload documents');
+  await phone.getHeading('We can’t open your uploads').waitFor();
+  await checkScreen(page, 'uploads-unreadable');
+
+  await phone.pressButton('Reset uploads');
+  await checkScreen(page, 'uploads-reset');
+  await phone.pressButton('Reset');
+
+  await expect(phone.getButton('New upload')).toBeVisible();
 });

@@ -1,4 +1,4 @@
-import { expect, test } from 'vitest';
+import { expect, test, vi } from 'vitest';
 import { createPagePhoto } from '../../../test/support/documentFixtures';
 import { startSuiteBackend } from '../../../test/support/suiteBackend';
 import { UploadPhone } from '../../../test/support/UploadPhone';
@@ -66,6 +66,25 @@ test('a requested sign-out discards the queue and its pages', async () => {
   expect(await phone.listPageFiles()).toEqual([]);
   await phone.signIn(phone.login);
   expect(phone.listUploads()).toEqual([]);
+});
+
+test('a requested sign-out deletes the pages of a queue whose key is unreadable', async () => {
+  const { phone } = await startPhoneWithPendingUpload();
+  vi.spyOn(phone.device.keychain, 'readSecret').mockRejectedValueOnce(new Error('Keystore fault'));
+
+  await phone.services.session.signOut('requested');
+
+  expect(await phone.listPageFiles()).toEqual([]);
+});
+
+test('a forced sign-out during a keychain fault keeps the unsent upload', async () => {
+  const { phone, digests } = await startPhoneWithPendingUpload();
+  vi.spyOn(phone.device.keychain, 'readSecret').mockRejectedValueOnce(new Error('Keystore fault'));
+
+  await phone.services.session.signOut('forgotPin');
+  await phone.signIn(phone.login);
+
+  await expect.poll(() => phone.listAcceptedDigests()).toEqual([digests]);
 });
 
 test('any sign-out deletes the pages of drafts', async () => {

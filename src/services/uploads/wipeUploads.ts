@@ -1,7 +1,7 @@
 import type { Device } from '../../device/device';
 import type { SignOutReason } from '../session/Session';
 import { deleteUnreferencedDocuments } from './localDocuments';
-import { QueueStorage } from './QueueStorage';
+import { QueueStorage, UnreadableQueueError } from './QueueStorage';
 
 /**
  * Deletes the pages of drafts and the pickers' temporary files. The customer's queue is discarded
@@ -11,7 +11,12 @@ export async function wipeUploads(
   { device }: { device: Device },
   reason: SignOutReason,
 ): Promise<void> {
-  const storage = await QueueStorage.open(device);
+  const storage = await QueueStorage.open(device).catch((error: unknown) => {
+    if (reason === 'requested' && error instanceof UnreadableQueueError) {
+      return QueueStorage.reset(device);
+    }
+    throw error;
+  });
   const customerId = storage.getActiveCustomerId();
   if (reason === 'requested' && customerId !== null) {
     storage.writeUploads(customerId, []);
