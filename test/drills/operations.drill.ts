@@ -50,6 +50,28 @@ test('SIGTERM lets an in-flight submission finish before the process exits', asy
   await expect.poll(() => server.child.exitCode).toBe(0);
 });
 
+test('the scheduled job settles a lost response with no further request', async () => {
+  const { api, crn, customerId } = await backend.registerFamily();
+  const { database } = backend.server;
+  await api.get('/income-estimates');
+  await backend.setFault(crn, 'lose-answer');
+  await createEstimateSender(api)();
+  await backend.setFault(crn, 'none');
+
+  const { id } = await database
+    .updateTable('submissions')
+    .set({ active_at: new Date(0) })
+    .where('customer_id', '=', customerId)
+    .where('state', '=', 'unsettled')
+    .returning('id')
+    .executeTakeFirstOrThrow();
+
+  const stateQuery = database.selectFrom('submissions').select('state').where('id', '=', id);
+  await expect
+    .poll(() => stateQuery.executeTakeFirst(), { timeout: 90_000, interval: 500 })
+    .toEqual({ state: 'accepted' });
+});
+
 test('a restored backup keeps sessions, receipts and files', async () => {
   const { api, token } = await backend.registerFamily();
   const { reference } = (await createEstimateSender(api)()).body;
