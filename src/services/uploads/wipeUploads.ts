@@ -6,6 +6,7 @@ import { QueueStorage, UnreadableQueueError } from './QueueStorage';
 /**
  * Deletes the pages of drafts and the pickers' temporary files. The customer's queue is discarded
  * only when `reason` is `requested`; otherwise it waits for the same customer to register again.
+ * If the key is unreadable, a `requested` sign-out discards every customer's queue.
  */
 export async function wipeUploads(
   { device }: { device: Device },

@@ -54,6 +54,7 @@ export class VaultDraft {
     }
     const { files, crypto } = services.device;
     const path = `${VAULT_DRAFT_DIRECTORY}/${crypto.createUuid()}.${FILE_EXTENSIONS[mime]}`;
+    await files.deletePath(VAULT_DRAFT_DIRECTORY);
     await writeAccountFile(files, account, path, bytes);
     const fields = { path, mime, sizeBytes: bytes.length, title: name, fileKey: null };
     account.store.writeValue(STORAGE_KEY, fields);

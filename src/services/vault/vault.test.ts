@@ -97,6 +97,15 @@ test('a discarded draft leaves nothing on the phone', async () => {
   expect(listPaths()).toEqual([]);
 });
 
+test('a new draft replaces the file of the earlier one', async () => {
+  const { createDraft, listPaths } = await signIn();
+  await createDraft();
+
+  const draft = await createDraft();
+
+  expect(listPaths()).toEqual([draft.fields.path]);
+});
+
 test('a save that finishes after its draft was discarded keeps the next draft', async () => {
   const { account, createDraft, restoreDraft } = await signIn();
   const firstDraft = await createDraft();
